@@ -1,0 +1,1 @@
+"""The Milepost server: accounts, sync and podcast search."""

@@ -1,0 +1,52 @@
+"""The application factory."""
+
+import os
+from collections.abc import Mapping
+from pathlib import Path
+from typing import Any
+
+from flask import Flask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from milepost import health
+from milepost.api import Api, JsonProvider
+from milepost.auth import models as auth_models  # noqa: F401
+from milepost.config import DEFAULT_CONFIG, load_config
+from milepost.errors import register_error_handlers
+from milepost.extensions import db, jwt, limiter, mail, migrate
+from milepost.sync import models as sync_models  # noqa: F401
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(config: Mapping[str, Any] | None = None) -> Flask:
+    """Create the application from `config`, or from the environment when it is omitted."""
+    app = Flask("milepost")
+    app.json = JsonProvider(app)
+    app.config.update(DEFAULT_CONFIG)
+    app.config.update(load_config(os.environ) if config is None else config)
+
+    _init_extensions(app)
+    _register_routes(app)
+    register_error_handlers(app)
+    _trust_proxies(app)
+    return app
+
+
+def _init_extensions(app: Flask) -> None:
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+
+
+def _register_routes(app: Flask) -> None:
+    api = Api(app)
+    api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
+    api.register_blueprint(health.blueprint)
+
+
+def _trust_proxies(app: Flask) -> None:
+    if proxy_count := app.config["TRUSTED_PROXY_COUNT"]:
+        app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count)  # type: ignore[method-assign]
