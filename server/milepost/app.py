@@ -14,6 +14,8 @@ from milepost.auth import models as auth_models  # noqa: F401
 from milepost.config import DEFAULT_CONFIG, load_config
 from milepost.errors import register_error_handlers
 from milepost.extensions import db, jwt, limiter, mail, migrate
+from milepost.podcast_directory import routes as directory_routes
+from milepost.podcast_directory.commands import directory_cli
 from milepost.sync import models as sync_models  # noqa: F401
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -29,6 +31,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
     _init_extensions(app)
     _register_routes(app)
     register_error_handlers(app)
+    app.cli.add_command(directory_cli)
     _trust_proxies(app)
     return app
 
@@ -45,6 +48,7 @@ def _register_routes(app: Flask) -> None:
     api = Api(app)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
     api.register_blueprint(health.blueprint)
+    api.register_blueprint(directory_routes.blueprint)
 
 
 def _trust_proxies(app: Flask) -> None:

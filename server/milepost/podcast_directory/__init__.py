@@ -1,0 +1,1 @@
+"""Podcast search over a directory index that is stored in PostgreSQL."""
