@@ -1,0 +1,62 @@
+const transform = { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' };
+
+const ES_MODULE_PACKAGES = [
+  '@exodus/bytes',
+  '@noble',
+  'entities',
+  'p-limit',
+  'yocto-queue',
+];
+
+const REACT_NATIVE_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+];
+
+const ignoreAllExcept = packages => [
+  `node_modules/(?!(${packages.join('|')})/)`,
+];
+
+const common = {
+  transform,
+  modulePathIgnorePatterns: ['<rootDir>/server/.venv'],
+};
+
+module.exports = {
+  testTimeout: 30000,
+  projects: [
+    {
+      ...common,
+      displayName: 'services',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/**/*.test.js'],
+      testPathIgnorePatterns: ['<rootDir>/__tests__/platform/'],
+      transformIgnorePatterns: ignoreAllExcept(ES_MODULE_PACKAGES),
+    },
+    {
+      ...common,
+      displayName: 'react-native',
+      preset: '@react-native/jest-preset',
+      resolver: 'react-native-reanimated/jest/resolver',
+      testMatch: [
+        '<rootDir>/__tests__/**/*.test.jsx',
+        '<rootDir>/__tests__/platform/**/*.test.js',
+      ],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      transformIgnorePatterns: ignoreAllExcept([
+        ...ES_MODULE_PACKAGES,
+        ...REACT_NATIVE_PACKAGES,
+      ]),
+    },
+  ],
+};

@@ -1,0 +1,1 @@
+export const UNDO_TIMEOUT_MS = 5000;
