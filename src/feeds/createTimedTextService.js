@@ -1,0 +1,8 @@
+export function createTimedTextService() {
+  return {
+    getChapters: async () => [],
+    getTranscript: async () => [],
+    saveForOffline: async () => {},
+    removeSaved: async () => {},
+  };
+}

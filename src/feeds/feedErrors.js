@@ -1,0 +1,30 @@
+import { AppError } from '../utils/errors';
+
+const MESSAGES = {
+  offline: "You're offline.",
+  unreachable: "The publisher's server can't be reached.",
+  timeout: "The publisher's server took too long to answer.",
+  unauthorized: 'This feed needs a user name and password.',
+  insecure: 'A password can only be sent to an https:// address.',
+  forbidden: 'The publisher refused access. A private link may have expired.',
+  notFound: 'There is no feed at this address.',
+  gone: 'The publisher has removed this feed.',
+  rateLimited: "The publisher's server is busy. Try again later.",
+  serverError: "The publisher's server has a problem. Try again later.",
+  tooLarge: 'This feed is larger than the 50 MB limit.',
+  webPage: 'This address is a web page, not a podcast feed.',
+  notFeed: "This address isn't a podcast feed.",
+  truncated: 'The feed arrived incomplete. Try again.',
+  malformed: "The publisher's feed is damaged.",
+  encoding: "The feed's text encoding isn't supported.",
+  empty: 'This feed has no episodes.',
+  invalidUrl: "That isn't a valid feed address.",
+  diskFull: 'Your phone is out of storage. Free up some space and try again.',
+  unknown: "The episodes couldn't be saved. Try again.",
+};
+
+export const getFeedErrorMessage = errorCode =>
+  MESSAGES[errorCode] ?? MESSAGES.unknown;
+
+export const createFeedError = (errorCode, cause) =>
+  new AppError(errorCode, getFeedErrorMessage(errorCode), { cause });

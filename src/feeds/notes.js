@@ -1,0 +1,2 @@
+export const parseNotes = html => [[{ text: html }]];
+export const toPlainText = html => html;
