@@ -10,13 +10,16 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from milepost import health
 from milepost.api import Api, JsonProvider
-from milepost.auth import models as auth_models  # noqa: F401
+from milepost.auth import routes as auth_routes
+from milepost.auth import sign_in_page
 from milepost.config import DEFAULT_CONFIG, load_config
 from milepost.errors import register_error_handlers
 from milepost.extensions import db, jwt, limiter, mail, migrate
 from milepost.podcast_directory import routes as directory_routes
 from milepost.podcast_directory.commands import directory_cli
-from milepost.sync import models as sync_models  # noqa: F401
+from milepost.sync import routes as sync_routes
+from milepost.sync.sockets import init_sockets
+from milepost.tasks import init_celery
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
@@ -42,12 +45,17 @@ def _init_extensions(app: Flask) -> None:
     jwt.init_app(app)
     limiter.init_app(app)
     mail.init_app(app)
+    init_celery(app)
+    init_sockets(app)
 
 
 def _register_routes(app: Flask) -> None:
     api = Api(app)
     api.spec.components.security_scheme("bearerAuth", {"type": "http", "scheme": "bearer"})
     api.register_blueprint(health.blueprint)
+    api.register_blueprint(auth_routes.blueprint)
+    api.register_blueprint(sync_routes.blueprint)
+    app.register_blueprint(sign_in_page.blueprint)
     api.register_blueprint(directory_routes.blueprint)
 
 

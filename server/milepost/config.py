@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from typing import Any
 
+import limits
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
 
@@ -36,7 +37,6 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "MAX_CONTENT_LENGTH": 4 * 1024 * 1024,
     "MAX_POSITIONS_PER_ACCOUNT": 1_000_000,
     "MAX_SUBSCRIPTIONS_PER_ACCOUNT": 20_000,
-    "SOCKETIO_ALLOWED_ORIGINS": None,
     "SOCKETIO_MESSAGE_QUEUE": None,
     "SQLALCHEMY_ENGINE_OPTIONS": {
         "connect_args": {"connect_timeout": 5},
@@ -61,7 +61,11 @@ def load_config(environ: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigError(f"Missing required settings: {', '.join(missing_names)}")
 
     return {
-        **{name: environ[name] for name in DEFAULT_RATE_LIMITS if environ.get(name)},
+        **{
+            name: _read_rate_limit(environ, name)
+            for name in DEFAULT_RATE_LIMITS
+            if environ.get(name)
+        },
         **_read_mail_settings(environ),
         **_build_redis_settings(environ["REDIS_URL"]),
         "DATA_SECRET_KEY": _read_secret(environ, "DATA_SECRET_KEY"),
@@ -100,6 +104,8 @@ def _read_mail_settings(environ: Mapping[str, str]) -> dict[str, Any]:
 
 
 def _build_redis_settings(redis_url: str) -> dict[str, Any]:
+    if not redis_url.startswith(("redis://", "rediss://")):
+        raise ConfigError("REDIS_URL must start with redis:// or rediss://")
     return {
         "CELERY": {"broker_url": redis_url, "broker_transport_options": REDIS_TIMEOUTS},
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
@@ -112,6 +118,15 @@ def _build_redis_settings(redis_url: str) -> dict[str, Any]:
 def _read_secret(environ: Mapping[str, str], name: str) -> str:
     if len(environ[name]) < MIN_SECRET_LENGTH:
         raise ConfigError(f"{name} must have at least {MIN_SECRET_LENGTH} characters")
+    return environ[name]
+
+
+def _read_rate_limit(environ: Mapping[str, str], name: str) -> str:
+    # Flask-Limiter would only log a malformed limit, and then apply none.
+    try:
+        limits.parse_many(environ[name])
+    except ValueError:
+        raise ConfigError(f"{name} must have the form 10/minute;50/hour") from None
     return environ[name]
 
 

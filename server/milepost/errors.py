@@ -13,6 +13,8 @@ from werkzeug.exceptions import HTTPException
 
 logger = logging.getLogger(__name__)
 
+DATABASE_OUTAGE_ERRORS = (OperationalError, PoolTimeoutError)
+
 
 class ErrorCode(Enum):
     """Each member's lowercase name is the `code` of the response."""
@@ -106,8 +108,8 @@ def flatten_field_errors(
 def register_error_handlers(app: Flask) -> None:
     app.register_error_handler(ApiError, create_error_response)
     app.register_error_handler(HTTPException, _handle_http_exception)
-    app.register_error_handler(OperationalError, _handle_database_outage)
-    app.register_error_handler(PoolTimeoutError, _handle_database_outage)
+    for error_class in DATABASE_OUTAGE_ERRORS:
+        app.register_error_handler(error_class, _handle_database_outage)
 
 
 def _handle_http_exception(exception: HTTPException) -> Response:

@@ -1,10 +1,13 @@
 import flask_migrate
 import pytest
+from argon2 import PasswordHasher, profiles
 
 from milepost.app import create_app
+from milepost.auth import passwords
 from milepost.config import DEFAULT_RATE_LIMITS
-from milepost.extensions import db, limiter
+from milepost.extensions import db, limiter, mail
 from tests.support.database import create_temporary_database
+from tests.support.device import Device
 
 TEST_CONFIG = {
     **dict.fromkeys(DEFAULT_RATE_LIMITS, "10000/second"),
@@ -47,3 +50,19 @@ def app(migrated_app):
 @pytest.fixture
 def client(app):
     return app.test_client()
+
+
+@pytest.fixture
+def device(app):
+    return Device.sign_up(app)
+
+
+@pytest.fixture
+def mailbox(app):
+    with mail.record_messages() as messages:
+        yield messages
+
+
+@pytest.fixture(autouse=True)
+def use_cheap_password_hashes(monkeypatch):
+    monkeypatch.setattr(passwords, "_hasher", PasswordHasher.from_parameters(profiles.CHEAPEST))

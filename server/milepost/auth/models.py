@@ -16,6 +16,10 @@ class User(Base):
     password_hash: Mapped[str | None]
     is_email_confirmed: Mapped[bool]
 
+    @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
 
 class AuthToken(Base):
     """One signed-in device. Deleting the row revokes the JWT whose `jti` is `id`."""

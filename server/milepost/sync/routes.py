@@ -1,0 +1,61 @@
+from datetime import UTC, datetime
+from typing import Any
+
+from flask import Response, jsonify
+
+from milepost.api import BEARER_AUTH, BODY_ERRORS, Blueprint
+from milepost.auth.tokens import Claims, token_required
+from milepost.errors import ErrorCode
+from milepost.sync import pull, schemas, upload
+from milepost.timestamps import format_timestamp
+
+blueprint = Blueprint("sync", __name__, description="Subscriptions and listening positions")
+
+UPLOAD_ERRORS = (
+    *BODY_ERRORS,
+    ErrorCode.ACCOUNT_LIMIT_REACHED,
+    ErrorCode.INVALID_TOKEN,
+    ErrorCode.SERVICE_UNAVAILABLE,
+    ErrorCode.TIMESTAMP_IN_FUTURE,
+)
+
+
+@blueprint.route("/sync")
+@blueprint.doc(security=BEARER_AUTH)
+@token_required
+@blueprint.arguments(schemas.PullQuerySchema(), location="query")
+@blueprint.response(200, schemas.SyncPageSchema)
+@blueprint.errors(
+    ErrorCode.INVALID_TOKEN, ErrorCode.SERVICE_UNAVAILABLE, ErrorCode.VALIDATION_FAILED
+)
+def pull_changes(claims: Claims, query: dict[str, datetime]) -> Response:
+    """Return up to 1,000 records that changed after the cursor, oldest change first."""
+    return _respond_with_server_time(pull.read_page(claims, query.get("since", schemas.EPOCH)))
+
+
+@blueprint.route("/sync/subscriptions", methods=["PUT"])
+@blueprint.doc(security=BEARER_AUTH)
+@token_required
+@blueprint.arguments(schemas.SubscriptionSchema(many=True))
+@blueprint.response(200, schemas.UploadResultSchema)
+@blueprint.errors(*UPLOAD_ERRORS)
+def upload_subscriptions(claims: Claims, batch: list[upload.Record]) -> Response:
+    """Merge up to 500 subscriptions. The greater (updatedAt, subscribed) wins."""
+    upload.upload_subscriptions(claims, batch)
+    return _respond_with_server_time({})
+
+
+@blueprint.route("/sync/positions", methods=["PUT"])
+@blueprint.doc(security=BEARER_AUTH)
+@token_required
+@blueprint.arguments(schemas.PositionSchema(many=True))
+@blueprint.response(200, schemas.UploadResultSchema)
+@blueprint.errors(*UPLOAD_ERRORS)
+def upload_positions(claims: Claims, batch: list[upload.Record]) -> Response:
+    """Merge up to 500 positions. The greater (updatedAt, played, positionSec) wins."""
+    upload.upload_positions(claims, batch)
+    return _respond_with_server_time({})
+
+
+def _respond_with_server_time(body: dict[str, Any]) -> Response:
+    return jsonify({**body, "serverTime": format_timestamp(datetime.now(UTC))})

@@ -1,0 +1,40 @@
+"""The Socket.IO endpoint and its handshake."""
+
+from flask import Flask
+from flask_socketio import SocketIO, join_room
+from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
+
+from milepost.auth.tokens import decode_claims, reject_revoked_token
+from milepost.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
+from milepost.sync.live_updates import LocalClientManager, RedisClientManager
+
+MAX_CLIENT_MESSAGE_BYTES = 4096
+
+
+def init_sockets(app: Flask) -> None:
+    redis_url = app.config["SOCKETIO_MESSAGE_QUEUE"]
+    socketio = SocketIO(  # type: ignore[call-arg]
+        app,
+        async_mode="gevent",
+        client_manager=RedisClientManager(redis_url) if redis_url else LocalClientManager(),
+        # The handshake needs a token and ignores cookies, so an Origin check protects nothing.
+        cors_allowed_origins=[],
+        max_http_buffer_size=MAX_CLIENT_MESSAGE_BYTES,
+        # Without long polling, the load balancer needs no sticky sessions.
+        transports=["websocket"],
+    )
+    socketio.on_event("connect", _authenticate_socket)
+
+
+def _authenticate_socket(auth: object = None) -> None:
+    token = auth.get("token") if isinstance(auth, dict) else None
+    if not isinstance(token, str) or not token.isascii():
+        raise HandshakeRefusedError(ErrorCode.INVALID_TOKEN.code)
+    try:
+        claims = decode_claims(token)
+        reject_revoked_token(claims)
+    except ApiError as error:
+        raise HandshakeRefusedError(error.error_code.code) from None
+    except DATABASE_OUTAGE_ERRORS:
+        raise HandshakeRefusedError(ErrorCode.SERVICE_UNAVAILABLE.code) from None
+    join_room(str(claims.token_id))
