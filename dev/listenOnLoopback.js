@@ -1,0 +1,16 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+/** Serves `handleRequest` on 127.0.0.1. Port 0 selects a free port. */
+export async function listenOnLoopback(handleRequest, port = 0) {
+  const server = createServer(handleRequest).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    close: () =>
+      new Promise(resolve => {
+        server.close(() => resolve());
+        server.closeAllConnections();
+      }),
+  };
+}

@@ -1,0 +1,30 @@
+import axios, { AxiosError } from 'axios';
+
+/** An axios instance over `fetchResource` that reports as the phone's XMLHttpRequest does. */
+export function createHttpClient(fetchResource) {
+  async function sendRequest(request) {
+    try {
+      const response = await fetchResource(request.url, {
+        method: request.method,
+        headers: Object.fromEntries(request.headers),
+        signal: request.signal,
+      });
+      request.responseURL = response.url;
+      return response;
+    } catch (error) {
+      request.signal.throwIfAborted();
+      throw error;
+    }
+  }
+
+  const http = axios.create({ adapter: 'fetch', env: { fetch: sendRequest } });
+  http.interceptors.response.use(undefined, error => {
+    if (error.code === AxiosError.ETIMEDOUT) {
+      error.code = AxiosError.ECONNABORTED;
+    } else if (!error.response && !axios.isCancel(error)) {
+      error.code = AxiosError.ERR_NETWORK;
+    }
+    throw error;
+  });
+  return http;
+}

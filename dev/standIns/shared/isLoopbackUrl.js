@@ -1,0 +1,7 @@
+const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
+
+export function isLoopbackUrl(url) {
+  return (
+    URL.canParse(url) && LOOPBACK_HOSTNAMES.includes(new URL(url).hostname)
+  );
+}
