@@ -155,8 +155,22 @@ export const outbox = sqliteTable(
   {
     kind: text({ enum: ['subscription', 'position'] }).notNull(),
     recordKey: text().notNull(),
+    /** The server refused the record; uploads skip it until it changes. */
+    isRejected: flag(),
   },
   table => [primaryKey({ columns: [table.kind, table.recordKey] })],
+);
+
+/** An episode's keys under the feed keys of its podcast other than the smallest. */
+export const episodeKeyAliases = sqliteTable(
+  'episode_key_aliases',
+  {
+    aliasKey: text().primaryKey(),
+    episodeId: integer()
+      .notNull()
+      .references(() => episodes.id, { onDelete: 'cascade' }),
+  },
+  table => [index('episode_key_aliases_episode').on(table.episodeId)],
 );
 
 const episodeReference = () =>

@@ -10,6 +10,13 @@ CREATE TABLE `downloads` (
 	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `episode_key_aliases` (
+	`alias_key` text PRIMARY KEY NOT NULL,
+	`episode_id` integer NOT NULL,
+	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `episode_key_aliases_episode` ON `episode_key_aliases` (`episode_id`);--> statement-breakpoint
 CREATE TABLE `episodes` (
 	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`podcast_id` text NOT NULL,
@@ -49,6 +56,7 @@ CREATE TABLE `key_values` (
 CREATE TABLE `outbox` (
 	`kind` text NOT NULL,
 	`record_key` text NOT NULL,
+	`is_rejected` integer DEFAULT false NOT NULL,
 	PRIMARY KEY(`kind`, `record_key`)
 );
 --> statement-breakpoint
