@@ -1,0 +1,120 @@
+import { retryRejectedRecords } from '../storage/outbox';
+import { createLiveUpdates } from './createLiveUpdates';
+import { createSyncEngine } from './createSyncEngine';
+
+const RESUME_TIMEOUT_MS = 2000;
+
+export const INITIAL_SYNC_STATE = {
+  isSyncing: false,
+  lastSyncAt: null,
+  pendingCount: 0,
+  rejectedCount: 0,
+  errorMessage: null,
+};
+
+/** Decides when to sync. For a guest it has no engine, so it sends no request. */
+export function createSyncService(context) {
+  const { account, api, database, events, network, platform } = context;
+  let engine = null;
+  let liveUpdates = null;
+  let isPlaying = false;
+  let unsubscribeLifecycle;
+
+  const pull = async () => engine?.syncIfOnline({ shouldPush: false });
+  const flush = async () => engine?.syncIfOnline({ shouldPush: true });
+
+  // A storage failure here recurs in the next sync, which reports it.
+  const flushLater = () => engine?.scheduleThrottledFlush().catch(() => {});
+
+  function updateLiveConnection() {
+    const isInUse = platform.lifecycle.isForeground() || isPlaying;
+    liveUpdates?.setEnabled(isInUse && network.get().isConnected);
+  }
+
+  function stopEngine() {
+    engine?.stop();
+    liveUpdates?.setEnabled(false);
+    engine = null;
+    liveUpdates = null;
+  }
+
+  function handleSessionChanged(session) {
+    stopEngine();
+    context.publishState(INITIAL_SYNC_STATE);
+    if (session) {
+      engine = createSyncEngine(context, session);
+      liveUpdates = createLiveUpdates({ api, session, onChange: pull });
+      engine.publishStoredState().catch(context.reportError);
+      resumeSync();
+    }
+  }
+
+  function resumeSync() {
+    updateLiveConnection();
+    flush();
+  }
+
+  function handleRecordsChanged({ source }) {
+    if (source === 'progress') {
+      flushLater();
+    } else if (source !== 'sync') {
+      flush();
+    }
+  }
+
+  const eventHandlers = Object.entries({
+    sessionChanged: handleSessionChanged,
+    positionsChanged: handleRecordsChanged,
+    subscriptionsChanged: handleRecordsChanged,
+    // A refresh queues the positions of episodes whose guid changed.
+    podcastRefreshed: flushLater,
+    playbackChanged(playback) {
+      isPlaying = playback.isPlaying;
+      updateLiveConnection();
+    },
+    networkChanged() {
+      // A socket from the previous network looks connected until its ping times out.
+      liveUpdates?.setEnabled(false);
+      resumeSync();
+    },
+  });
+
+  return {
+    start() {
+      eventHandlers.forEach(([name, handler]) => events.on(name, handler));
+      unsubscribeLifecycle = platform.lifecycle.subscribe(resumeSync);
+      handleSessionChanged(account.getSession());
+    },
+
+    stop() {
+      eventHandlers.forEach(([name, handler]) => events.off(name, handler));
+      unsubscribeLifecycle?.();
+      stopEngine();
+    },
+
+    /** Downloads changes. Never rejects. */
+    pull,
+
+    /** Downloads changes, then uploads the outbox. Never rejects. */
+    flush,
+
+    /** Like flush, but retries refused records and rejects on failure. */
+    async syncNow() {
+      await retryRejectedRecords(database);
+      await engine?.sync({ shouldPush: true });
+    },
+
+    /** Keeps a stale position from overwriting another device's. Never rejects. */
+    async pullBeforeResume() {
+      if (!engine || (liveUpdates.isConnected() && engine.isSettled())) {
+        return;
+      }
+      let timer;
+      const timeout = new Promise(resolve => {
+        timer = setTimeout(resolve, RESUME_TIMEOUT_MS);
+      });
+      await Promise.race([pull(), timeout]);
+      clearTimeout(timer);
+    },
+  };
+}
