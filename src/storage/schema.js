@@ -187,6 +187,8 @@ export const downloads = sqliteTable('downloads', {
   episodeId: episodeReference(),
   state: text({ enum: ['queued', 'downloading', 'done', 'failed'] }).notNull(),
   isAutomatic: flag(),
+  /** The episode has been unplayed since the download was requested. */
+  wasUnplayed: flag(),
   /** Relative to the app's directory, which iOS moves between updates. */
   localPath: text(),
   downloadedBytes: counter(),

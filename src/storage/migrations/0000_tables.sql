@@ -2,6 +2,7 @@ CREATE TABLE `downloads` (
 	`episode_id` integer PRIMARY KEY NOT NULL,
 	`state` text NOT NULL,
 	`is_automatic` integer DEFAULT false NOT NULL,
+	`was_unplayed` integer DEFAULT false NOT NULL,
 	`local_path` text,
 	`downloaded_bytes` integer DEFAULT 0 NOT NULL,
 	`attempt_count` integer DEFAULT 0 NOT NULL,
