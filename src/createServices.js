@@ -3,6 +3,7 @@ import { createApiClient } from './api/createApiClient';
 import { createBackupService } from './backup/createBackupService';
 import { createArtworkCache } from './downloads/createArtworkCache';
 import { createDownloadService } from './downloads/createDownloadService';
+import { runBackgroundRefresh } from './downloads/runBackgroundRefresh';
 import { createFeedService } from './feeds/createFeedService';
 import { createTimedTextService } from './feeds/createTimedTextService';
 import { createLibraryService } from './library/createLibraryService';
@@ -80,5 +81,10 @@ export function createServices(platform, config) {
   let starting;
   const start = () => (starting ??= startAll());
 
-  return Object.assign(services, { store, start, stop });
+  return Object.assign(services, {
+    store,
+    start,
+    stop,
+    runBackgroundRefresh: options => runBackgroundRefresh(services, options),
+  });
 }

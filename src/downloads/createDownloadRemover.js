@@ -1,0 +1,94 @@
+import { UNDO_TIMEOUT_MS } from '../library/undo';
+import {
+  deleteDownload,
+  getDownload,
+  listDownloadsForRetention,
+  setWasUnplayed,
+} from '../storage/downloads';
+import { selectExpiredDownloadIds } from './retention';
+
+/** The margin covers the toast's animations, during which Undo still works. */
+export const DELETION_DELAY_MS = UNDO_TIMEOUT_MS + 1000;
+
+/** Deletes downloads, on request and automatically, but never the loaded file. */
+export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
+  const { database, platform, playback, settings, timedText } = context;
+  const retainedPathById = new Map();
+  let undoTimer = null;
+
+  const isLoaded = episodeId => episodeId === playback.getLoadedEpisodeId();
+
+  async function removeDownload(episodeId) {
+    await scheduler.cancel(episodeId);
+    const localPath = (await getDownload(database, episodeId))?.localPath;
+    if (localPath && isLoaded(episodeId)) {
+      retainedPathById.set(episodeId, localPath);
+    } else if (localPath) {
+      // The file goes first, because a full disk can refuse the row's deletion.
+      await platform.files.remove(localPath);
+    }
+    await deleteDownload(database, episodeId);
+    await timedText.removeSaved(episodeId);
+  }
+
+  async function removeDownloads(episodeIds) {
+    try {
+      for (const episodeId of episodeIds) {
+        await removeDownload(episodeId);
+      }
+    } finally {
+      context.invalidateTags(['Episodes', 'Storage']);
+      scheduler.schedule();
+    }
+  }
+
+  async function removeRetainedFiles() {
+    for (const [episodeId, path] of retainedPathById) {
+      if (isLoaded(episodeId)) {
+        continue;
+      }
+      retainedPathById.delete(episodeId);
+      const download = await getDownload(database, episodeId);
+      // A new download of the episode writes to the same path.
+      if (download?.localPath !== path && download?.state !== 'downloading') {
+        await platform.files.remove(path);
+      }
+    }
+  }
+
+  async function removeExpiredDownloads() {
+    await removeRetainedFiles();
+    await setWasUnplayed(database, { played: false, wasUnplayed: true });
+    if (!settings.get().autoDeletePlayed) {
+      // Turning the setting on later must not delete what was played before.
+      await setWasUnplayed(database, { played: true, wasUnplayed: false });
+    }
+    const downloads = await listDownloadsForRetention(database);
+    const episodeIds = selectExpiredDownloadIds(downloads).filter(
+      episodeId => !isLoaded(episodeId),
+    );
+    if (episodeIds.length > 0 && undoTimer === null) {
+      await removeDownloads(episodeIds);
+    }
+  }
+
+  const removeExpired = () =>
+    tasks.add(mutex.runExclusive(removeExpiredDownloads));
+
+  return {
+    remove: episodeIds => mutex.runExclusive(() => removeDownloads(episodeIds)),
+
+    removeExpired,
+
+    /** Suspends automatic removal for as long as a played mark can be undone. */
+    waitForUndo() {
+      clearTimeout(undoTimer);
+      undoTimer = setTimeout(() => {
+        undoTimer = null;
+        removeExpired();
+      }, DELETION_DELAY_MS);
+    },
+
+    stop: () => clearTimeout(undoTimer),
+  };
+}

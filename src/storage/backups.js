@@ -1,0 +1,98 @@
+import { eq, max } from 'drizzle-orm';
+import { createEpisodeKey } from '../utils/keys';
+import {
+  episodes,
+  podcasts,
+  positions,
+  queueItems,
+  subscriptions,
+} from './schema';
+
+export async function readBackupRecords(tx) {
+  return {
+    subscriptions: await tx
+      .select({
+        feedKey: subscriptions.feedKey,
+        feedUrl: subscriptions.feedUrl,
+        subscribed: subscriptions.subscribed,
+        updatedAt: subscriptions.updatedAt,
+        title: podcasts.title,
+        preferences: {
+          autoDownload: podcasts.autoDownload,
+          downloadLimit: podcasts.downloadLimit,
+          autoQueue: podcasts.autoQueue,
+          speed: podcasts.speed,
+          skipIntroSec: podcasts.skipIntroSec,
+          skipOutroSec: podcasts.skipOutroSec,
+          isOldestFirst: podcasts.isOldestFirst,
+        },
+      })
+      .from(subscriptions)
+      .innerJoin(podcasts, eq(podcasts.id, subscriptions.podcastId)),
+    positions: await tx
+      .select({
+        episodeKey: positions.episodeKey,
+        positionSec: positions.positionSec,
+        played: positions.played,
+        updatedAt: positions.updatedAt,
+        listenedAt: positions.listenedAt,
+      })
+      .from(positions),
+    queue: await tx
+      .select({
+        episodeKey: episodes.episodeKey,
+        feedKey: podcasts.feedKey,
+        feedUrl: podcasts.feedUrl,
+      })
+      .from(queueItems)
+      .innerJoin(episodes, eq(episodes.id, queueItems.episodeId))
+      .innerJoin(podcasts, eq(podcasts.id, episodes.podcastId))
+      .orderBy(queueItems.sortOrder),
+  };
+}
+
+export async function findPodcastByFeedKey(db, feedKey) {
+  const podcast = await db
+    .select({ id: podcasts.id, title: podcasts.title })
+    .from(subscriptions)
+    .innerJoin(podcasts, eq(podcasts.id, subscriptions.podcastId))
+    .where(eq(subscriptions.feedKey, feedKey))
+    .get();
+  return podcast ?? null;
+}
+
+/** Finds the episode that had `episodeKey` while its podcast had `feedKey`. */
+export async function findQueuedEpisode(db, podcast, { episodeKey, feedKey }) {
+  const query = db
+    .select({
+      id: episodes.id,
+      sourceId: episodes.sourceId,
+      played: positions.played,
+      positionUpdatedAt: positions.updatedAt,
+    })
+    .from(episodes)
+    .leftJoin(positions, eq(positions.episodeKey, episodes.episodeKey));
+  if (podcast.feedKey === feedKey) {
+    return query.where(eq(episodes.episodeKey, episodeKey)).get();
+  }
+  const candidates = await query.where(eq(episodes.podcastId, podcast.id));
+  return candidates.find(
+    ({ sourceId }) => createEpisodeKey(feedKey, sourceId) === episodeKey,
+  );
+}
+
+export async function getLastSortOrder(db) {
+  const row = await db
+    .select({ sortOrder: max(queueItems.sortOrder) })
+    .from(queueItems)
+    .get();
+  return row.sortOrder ?? 0;
+}
+
+/** An episode that is already queued keeps its order. */
+export async function insertRestoredQueueItem(db, episodeId, sortOrder) {
+  await db
+    .insert(queueItems)
+    .values({ episodeId, sortOrder })
+    .onConflictDoNothing();
+}
