@@ -74,6 +74,14 @@ export function createAccountService({
   /** An unreachable server must not keep the listener signed in. */
   const revokeToken = token => api.logOut(token).catch(() => {});
 
+  async function signOut() {
+    const token = await keystore.get(TOKEN_KEY);
+    await endSession({ status: 'signedOut', email: null });
+    if (token) {
+      await revokeToken(token);
+    }
+  }
+
   function setPendingSignIn(signIn) {
     pendingSignIn = signIn;
     publishState({ pendingEmail: signIn?.email ?? null });
@@ -81,7 +89,7 @@ export function createAccountService({
 
   async function completeSignIn({ token, userId, email, isEmailConfirmed }) {
     if (session) {
-      await endSession({ status: 'signedOut', email: null });
+      await signOut();
     }
     await keystore.set(TOKEN_KEY, token);
     await database.transaction(async tx => {
@@ -161,13 +169,7 @@ export function createAccountService({
     setPassword: password =>
       session.request(token => api.setPassword({ password }, token)),
 
-    async signOut() {
-      const token = await keystore.get(TOKEN_KEY);
-      await endSession({ status: 'signedOut', email: null });
-      if (token) {
-        await revokeToken(token);
-      }
-    },
+    signOut,
 
     async deleteAccount() {
       isDeleting = true;

@@ -41,16 +41,27 @@ export function createSyncEngine(context, session) {
     if (!isStopped) {
       timer = setTimeout(() => {
         timer = null;
-        syncIfOnline({ shouldPush: true });
+        requestSync({ shouldPush: true });
       }, delayMs);
+    }
+  }
+
+  /** Returns the number of records to upload, or 0 if it cannot be read. */
+  async function publishStoredState() {
+    try {
+      const counts = await countOutboxEntries(database);
+      publishState({ ...counts, lastSyncAt: await getLastSyncAt(database) });
+      return counts.pendingCount;
+    } catch (error) {
+      publishState({ errorMessage: getUserMessage(error) });
+      return 0;
     }
   }
 
   /** Publishes the outbox size, and uploads it at most every THROTTLE_MS. */
   async function scheduleThrottledFlush() {
-    const counts = await session.transaction(countOutboxEntries);
-    publishState(counts);
-    if (counts.pendingCount > 0 && timer === null) {
+    const pendingCount = await publishStoredState();
+    if (pendingCount > 0 && timer === null) {
       const remainingMs = lastPushAt + THROTTLE_MS - platform.getTime();
       scheduleFlush(Math.min(Math.max(remainingMs, 0), THROTTLE_MS));
     }
@@ -68,9 +79,7 @@ export function createSyncEngine(context, session) {
     if (shouldPush) {
       await pushChanges(context, session);
     }
-    const lastSyncAt = platform.getTime();
-    await session.transaction(tx => setLastSyncAt(tx, lastSyncAt));
-    publishState({ lastSyncAt });
+    await session.transaction(tx => setLastSyncAt(tx, platform.getTime()));
   }
 
   async function runSync(options) {
@@ -83,15 +92,16 @@ export function createSyncEngine(context, session) {
       failureCount += 1;
       scheduleFlush(getRetryDelay(failureCount));
       publishState({ errorMessage: getUserMessage(error) });
-      throw error;
-    } finally {
-      publishState({ isSyncing: false });
-      await scheduleThrottledFlush();
     }
+    await scheduleThrottledFlush();
+    publishState({ isSyncing: false });
   }
 
-  /** Calls made during a run share the one run that follows it. */
-  function sync({ shouldPush }) {
+  /** Never rejects. Calls made during a run share the one run that follows it. */
+  function requestSync({ shouldPush }) {
+    if (!network.get().isConnected) {
+      return publishStoredState();
+    }
     if (!queuedRun) {
       const run = { shouldPush };
       run.promise = mutex.runExclusive(() => {
@@ -104,24 +114,8 @@ export function createSyncEngine(context, session) {
     return queuedRun.promise;
   }
 
-  /** Never rejects: runSync publishes a failure and schedules the retry. */
-  function syncIfOnline(options) {
-    const work = network.get().isConnected
-      ? sync(options)
-      : publishStoredState();
-    return work.catch(() => {});
-  }
-
-  async function publishStoredState() {
-    publishState({
-      ...(await countOutboxEntries(database)),
-      lastSyncAt: await getLastSyncAt(database),
-    });
-  }
-
   return {
-    sync,
-    syncIfOnline,
+    requestSync,
     scheduleThrottledFlush,
     publishStoredState,
 

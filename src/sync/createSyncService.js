@@ -20,11 +20,9 @@ export function createSyncService(context) {
   let isPlaying = false;
   let unsubscribeLifecycle;
 
-  const pull = async () => engine?.syncIfOnline({ shouldPush: false });
-  const flush = async () => engine?.syncIfOnline({ shouldPush: true });
-
-  // A storage failure here recurs in the next sync, which reports it.
-  const flushLater = () => engine?.scheduleThrottledFlush().catch(() => {});
+  const pull = async () => engine?.requestSync({ shouldPush: false });
+  const flush = async () => engine?.requestSync({ shouldPush: true });
+  const flushLater = () => engine?.scheduleThrottledFlush();
 
   function updateLiveConnection() {
     const isInUse = platform.lifecycle.isForeground() || isPlaying;
@@ -44,7 +42,7 @@ export function createSyncService(context) {
     if (session) {
       engine = createSyncEngine(context, session);
       liveUpdates = createLiveUpdates({ api, session, onChange: pull });
-      engine.publishStoredState().catch(context.reportError);
+      engine.publishStoredState();
       resumeSync();
     }
   }
@@ -98,10 +96,10 @@ export function createSyncService(context) {
     /** Downloads changes, then uploads the outbox. Never rejects. */
     flush,
 
-    /** Like flush, but retries refused records and rejects on failure. */
+    /** Like flush, but also retries the records that the server refused. */
     async syncNow() {
-      await retryRejectedRecords(database);
-      await engine?.sync({ shouldPush: true });
+      await retryRejectedRecords(database).catch(context.reportError);
+      await flush();
     },
 
     /** Keeps a stale position from overwriting another device's. Never rejects. */
