@@ -1,0 +1,140 @@
+import { getFirstQueued } from '../storage/queueItems';
+import { getAudioSources, getFileSource } from './audioSources';
+import { createPlaybackError } from './playbackErrors';
+import { getStartPosition, isInPlayedRange } from './playbackRules';
+
+/**
+ * Starts audio in two steps. `request` shows the episode as loading; the audio
+ * starts after sync has pulled. Other commands run between the two, so a slow
+ * pull never delays a pause, and only the latest request starts.
+ */
+export function createEpisodeStarter(context) {
+  const { platform, database, network, sync, queue, reportError } = context;
+  const { state, session, loader, jumpUndo, runExclusive } = context;
+  const { player } = platform;
+  let latestRequest = null;
+  let starting = Promise.resolve();
+
+  /** Loads the episode at `startSec` and plays it, or fails with `errorCode`. */
+  async function loadAndPlay(startSec, errorCode) {
+    const episode = await session.refreshEpisode();
+    const rate = session.getSpeed(episode);
+    if (await loader.load(episode, { startSec, rate })) {
+      state.update({ status: 'buffering', positionSec: startSec });
+      await player.play();
+    } else {
+      await session.fail(errorCode);
+    }
+  }
+
+  /** Whether the player is streaming an episode that has since been downloaded. */
+  async function canSwitchToFile() {
+    const isStreaming = loader.getTrack()?.source.isFile === false;
+    return (
+      isStreaming &&
+      (await getFileSource(context, await session.refreshEpisode())) !== null
+    );
+  }
+
+  async function playFrom(startSec) {
+    if (loader.getTrack() && !(await canSwitchToFile())) {
+      await player.seekTo(startSec);
+      state.update({ status: 'buffering', positionSec: startSec });
+      await player.play();
+    } else {
+      loader.resetFailures();
+      await loadAndPlay(startSec, 'unplayable');
+    }
+  }
+
+  function getResumePosition(episode) {
+    const { positionSec, durationSec } = state.get();
+    return episode.played && isInPlayedRange(positionSec, durationSec)
+      ? positionSec
+      : getStartPosition(episode);
+  }
+
+  async function startAudio({ startSec, isResume }) {
+    const wasPlayed = state.getEpisode().played;
+    const episode = await session.refreshEpisode();
+    if (isResume && startSec === undefined && episode.played && !wasPlayed) {
+      // The pull showed that another device finished it; a replay would unmark it.
+      await advance();
+      return;
+    }
+    const positionSec = startSec ?? getResumePosition(episode);
+    jumpUndo.recordJump(state.get().positionSec, positionSec);
+    await playFrom(positionSec);
+    if (state.isPlaying()) {
+      await queue.remove(episode.id).catch(reportError);
+    }
+  }
+
+  async function startAfterPull(startRequest) {
+    await sync.pullBeforeResume();
+    await runExclusive(async () => {
+      if (startRequest === latestRequest && state.get().status === 'loading') {
+        await startAudio(startRequest).catch(() => session.fail('unplayable'));
+      }
+    });
+  }
+
+  /** Rejects, and leaves what is playing alone, if the episode has no reachable source. */
+  async function request(episodeId, startSec) {
+    const episode = await session.readEpisode(episodeId);
+    const isResume = episodeId === state.get().episodeId;
+    const hasTrack = isResume && loader.getTrack() !== null;
+    if (!hasTrack && (await getAudioSources(context, episode)).length === 0) {
+      throw createPlaybackError('offline');
+    }
+    if (isResume) {
+      state.setEpisode(episode);
+      state.update({ status: 'loading', errorMessage: null });
+    } else {
+      await session.open(episode);
+    }
+    latestRequest = { startSec, isResume };
+    starting = startAfterPull(latestRequest).catch(reportError);
+  }
+
+  const findNext = isDownloadRequired =>
+    getFirstQueued(database, {
+      excludedId: state.get().episodeId,
+      isDownloadRequired,
+    });
+
+  const findPlayableNext = () => findNext(!network.get().isConnected);
+
+  /** Continues with the queue, or closes the player when nothing in it can play. */
+  async function advance() {
+    const next = await findPlayableNext();
+    try {
+      await (next ? request(next.id) : session.close());
+    } catch (error) {
+      await session.close();
+      reportError(error);
+    }
+  }
+
+  return {
+    request,
+    advance,
+    loadAndPlay,
+    canSwitchToFile,
+
+    async requestNext() {
+      const next = (await findPlayableNext()) ?? (await findNext(false));
+      if (!next) {
+        throw createPlaybackError('queueEmpty');
+      }
+      await request(next.id);
+    },
+
+    /** Makes the request that is waiting for its pull start at `startSec`. */
+    setStartPosition(startSec) {
+      latestRequest.startSec = startSec;
+    },
+
+    waitUntilStarted: () => starting,
+  };
+}

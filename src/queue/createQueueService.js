@@ -1,0 +1,110 @@
+import { UNDO_TIMEOUT_MS } from '../library/undo';
+import {
+  listPlayedQueueItems,
+  listQueuedIds,
+  replaceQueue,
+  takeAutoQueueIds,
+} from '../storage/queueItems';
+import { appendIds, insertIds, isSameOrder, removeIds } from './queueOrder';
+
+export function createQueueService({
+  database,
+  events,
+  invalidateTags,
+  reportError,
+}) {
+  const removalTimers = new Set();
+
+  /** Stores `getUpdated(queue, tx)` and returns the queue as it was before. */
+  async function updateQueue(getUpdated) {
+    let isChanged = false;
+    const previous = await database.transaction(async tx => {
+      const queue = await listQueuedIds(tx);
+      const updated = await getUpdated(queue, tx);
+      isChanged = !isSameOrder(queue, updated);
+      if (isChanged) {
+        await replaceQueue(tx, updated);
+      }
+      return queue;
+    });
+    if (isChanged) {
+      invalidateTags(['Episodes']);
+    }
+    return previous;
+  }
+
+  const addNewEpisodes = () =>
+    updateQueue(async (queue, tx) =>
+      appendIds(queue, await takeAutoQueueIds(tx)),
+    ).catch(reportError);
+
+  const removePlayed = episodeKeys =>
+    updateQueue(async (queue, tx) => {
+      const changedKeys = new Set(episodeKeys);
+      const playedIds = (await listPlayedQueueItems(tx))
+        .filter(episode => changedKeys.has(episode.episodeKey))
+        .map(episode => episode.id);
+      return removeIds(queue, playedIds);
+    }).catch(reportError);
+
+  function handlePositionsChanged({ episodeKeys, source }) {
+    if (source === 'sync') {
+      removePlayed(episodeKeys);
+    } else if (source === 'user') {
+      // The delay lets Undo of Mark played leave the queue as it was.
+      const timer = setTimeout(() => {
+        removalTimers.delete(timer);
+        removePlayed(episodeKeys);
+      }, UNDO_TIMEOUT_MS);
+      removalTimers.add(timer);
+    }
+  }
+
+  return {
+    async start() {
+      events.on('podcastRefreshed', addNewEpisodes);
+      events.on('positionsChanged', handlePositionsChanged);
+      await addNewEpisodes();
+    },
+
+    stop() {
+      events.off('podcastRefreshed', addNewEpisodes);
+      events.off('positionsChanged', handlePositionsChanged);
+      removalTimers.forEach(timer => clearTimeout(timer));
+    },
+
+    async addLast(episodeId) {
+      await updateQueue(queue => appendIds(queue, [episodeId]));
+    },
+
+    async addNext(episodeId) {
+      await updateQueue(queue => insertIds(queue, [episodeId], 0));
+    },
+
+    async move(episodeId, toIndex) {
+      await updateQueue(queue =>
+        queue.includes(episodeId)
+          ? insertIds(queue, [episodeId], Math.max(0, toIndex))
+          : queue,
+      );
+    },
+
+    /** Returns a function that puts the episode back at its index. */
+    async remove(episodeId) {
+      const previous = await updateQueue(queue =>
+        removeIds(queue, [episodeId]),
+      );
+      const index = previous.indexOf(episodeId);
+      return () =>
+        updateQueue(queue =>
+          index === -1 ? queue : insertIds(queue, [episodeId], index),
+        );
+    },
+
+    /** Returns a function that puts the episodes back, ahead of any added since. */
+    async clear() {
+      const previous = await updateQueue(() => []);
+      return () => updateQueue(queue => insertIds(queue, previous, 0));
+    },
+  };
+}
