@@ -65,9 +65,10 @@ export function createServices(platform, config) {
   addService('opml', createOpmlService, slices.opmlImport);
   addService('backup', createBackupService);
 
-  async function startAll() {
-    for (const service of startOrder) {
-      await service.start?.();
+  let startedCount = 0;
+  async function startRemaining() {
+    for (; startedCount < startOrder.length; startedCount += 1) {
+      await startOrder[startedCount].start?.();
     }
   }
 
@@ -79,7 +80,12 @@ export function createServices(platform, config) {
   }
 
   let starting;
-  const start = () => (starting ??= startAll());
+  /** Concurrent calls share one start-up. After a failure, a call resumes it. */
+  const start = () =>
+    (starting ??= startRemaining().catch(error => {
+      starting = undefined;
+      throw error;
+    }));
 
   return Object.assign(services, {
     store,

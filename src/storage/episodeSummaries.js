@@ -48,6 +48,7 @@ export async function getEpisodeDetails(db, episodeId) {
     transcriptType: episodes.transcriptType,
     notes: episodes.notes,
     feedUrl: podcasts.feedUrl,
+    podcastWebsiteUrl: podcasts.websiteUrl,
     hasCredentials: podcasts.hasCredentials,
     podcastSpeed: podcasts.speed,
     skipIntroSec: podcasts.skipIntroSec,

@@ -7,6 +7,7 @@ import { DEFAULT_SETTINGS } from '../settings/settingsSchema';
 import { INITIAL_ACCOUNT_STATE } from '../sync/createAccountService';
 import { INITIAL_SYNC_STATE } from '../sync/createSyncService';
 import { INITIAL_NETWORK_STATE } from '../utils/createNetworkMonitor';
+import { networkApi } from './networkApi';
 import { storageApi } from './storageApi';
 
 /** A slice mirrors the live state of one service, which is its only writer. */
@@ -29,10 +30,9 @@ export const slices = {
 };
 
 export function createStore(services) {
-  const reducers = [...Object.values(slices), storageApi].map(slice => [
-    slice.reducerPath,
-    slice.reducer,
-  ]);
+  const reducers = [...Object.values(slices), storageApi, networkApi].map(
+    slice => [slice.reducerPath, slice.reducer],
+  );
   return configureStore({
     reducer: Object.fromEntries(reducers),
     middleware: getDefaultMiddleware =>
@@ -41,6 +41,6 @@ export function createStore(services) {
         // Both development checks walk every cached row on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(storageApi.middleware),
+      }).concat(storageApi.middleware, networkApi.middleware),
   });
 }

@@ -1,0 +1,18 @@
+import { isActiveStatus, useEpisodeStatus } from './useEpisodeProgress';
+import { useRunAction } from './useRunAction';
+import { useServices } from './useServices';
+
+export function useTogglePlay(episodeId) {
+  const { playback } = useServices();
+  const runAction = useRunAction();
+  const status = useEpisodeStatus(episodeId);
+  const isActive = isActiveStatus(status);
+  return {
+    isActive,
+    isWaiting: isActive && status !== 'playing',
+    togglePlay: () =>
+      runAction(() =>
+        isActive ? playback.pause() : playback.playEpisode(episodeId),
+      ),
+  };
+}

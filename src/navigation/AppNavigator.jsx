@@ -1,0 +1,29 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { OverlayProvider } from '../overlays/OverlayProvider';
+import { useColors } from '../theme/ThemeContext';
+import { IncomingLinks } from './IncomingLinks';
+import { TabNavigator } from './TabNavigator';
+
+function createNavigationTheme({ isDark, background }) {
+  const theme = isDark ? DarkTheme : DefaultTheme;
+  return { ...theme, colors: { ...theme.colors, background } };
+}
+
+export function AppNavigator() {
+  const colors = useColors();
+  const theme = useMemo(() => createNavigationTheme(colors), [colors]);
+  const [isReady, setIsReady] = useState(false);
+  return (
+    <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
+      <OverlayProvider>
+        <TabNavigator />
+        {isReady && <IncomingLinks />}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

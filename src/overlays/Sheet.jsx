@@ -1,0 +1,67 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { useCallback } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../hooks/useBackHandler';
+import { useLayout } from '../hooks/useLayout';
+import { createStylesHook } from '../theme/ThemeContext';
+import { motion, radii, spacing } from '../theme/tokens';
+
+function Backdrop({ style, ...props }) {
+  return (
+    <BottomSheetBackdrop
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={1}
+      accessibilityLabel="Close"
+      accessibilityHint="Closes the sheet"
+      style={[style, useStyles().backdrop]}
+      {...props}
+    />
+  );
+}
+
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
+export function Sheet({ ref, onClosed, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { gutter } = useLayout();
+  useBackHandler(useCallback(() => ref.current.close(), [ref]));
+
+  return (
+    <BottomSheet
+      ref={ref}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      enablePanDownToClose
+      topInset={insets.top + spacing.xl}
+      animationConfigs={motion.sheetSpring}
+      backdropComponent={Backdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onClose={onClosed}
+    >
+      <BottomSheetScrollView
+        contentContainerStyle={{
+          paddingHorizontal: gutter,
+          paddingBottom: Math.max(insets.bottom, spacing.md),
+        }}
+      >
+        {children}
+      </BottomSheetScrollView>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createStylesHook(colors => ({
+  backdrop: { backgroundColor: colors.scrim },
+  background: {
+    borderRadius: 0,
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  handle: { width: 36, backgroundColor: colors.inactiveControl },
+}));
