@@ -3,7 +3,9 @@ const transform = { '^.+\\.(js|jsx|mjs|ts|tsx)$': 'babel-jest' };
 const ES_MODULE_PACKAGES = [
   '@exodus/bytes',
   '@noble',
+  'dom(elementtype|handler|utils|-serializer)',
   'entities',
+  'htmlparser2',
   'p-limit',
   'yocto-queue',
 ];

@@ -2,23 +2,19 @@ import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { updatePodcast } from '../storage/podcasts';
 import { isSecureUrl, parseHttpUrl } from '../utils/urls';
-import { createFeedError } from './feedErrors';
 
 const getKeystoreKey = podcastId => `feed-credentials-${podcastId}`;
 
-/** Binds `credentials` to the host of `feedUrl`, which must be secure. */
-export function bindCredentials({ username, password }, feedUrl) {
-  const url = parseHttpUrl(feedUrl);
-  if (!isSecureUrl(url)) {
-    throw createFeedError('insecure');
-  }
-  return { host: url.host, username, password };
-}
+export const bindCredentials = ({ username, password }, feedUrl) => ({
+  host: parseHttpUrl(feedUrl).host,
+  username,
+  password,
+});
 
 /** Returns no header unless `urlText` is secure and on the credentials' host. */
 export function createAuthHeaders(boundCredentials, urlText) {
-  const url = parseHttpUrl(urlText);
-  if (!url || !isSecureUrl(url) || url.host !== boundCredentials?.host) {
+  const url = boundCredentials && parseHttpUrl(urlText);
+  if (!url || !isSecureUrl(url) || url.host !== boundCredentials.host) {
     return {};
   }
   const { username, password } = boundCredentials;
@@ -39,10 +35,10 @@ export function createCredentialStore({ platform, database }) {
       : null;
   }
 
-  async function saveCredentials(podcastId, boundCredentials) {
+  async function saveCredentials(podcastId, credentials, feedUrl) {
     await keystore.set(
       getKeystoreKey(podcastId),
-      JSON.stringify(boundCredentials),
+      JSON.stringify(bindCredentials(credentials, feedUrl)),
     );
     await updatePodcast(database, podcastId, { hasCredentials: true });
   }

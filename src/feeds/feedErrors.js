@@ -5,7 +5,9 @@ const MESSAGES = {
   unreachable: "The publisher's server can't be reached.",
   timeout: "The publisher's server took too long to answer.",
   unauthorized: 'This feed needs a user name and password.',
-  insecure: 'A password can only be sent to an https:// address.',
+  wrongCredentials: 'The publisher refused this user name and password.',
+  insecure:
+    'This feed needs a password, so its address must start with https://.',
   forbidden: 'The publisher refused access. A private link may have expired.',
   notFound: 'There is no feed at this address.',
   gone: 'The publisher has removed this feed.',

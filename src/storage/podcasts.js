@@ -1,4 +1,4 @@
-import { eq, getTableColumns, or } from 'drizzle-orm';
+import { eq, getTableColumns, or, sql } from 'drizzle-orm';
 import { createFeedKey } from '../utils/keys';
 import { normalizeFeedUrl } from '../utils/urls';
 import { podcasts, subscriptions } from './schema';
@@ -62,4 +62,12 @@ export async function findOrCreatePodcast(
     })
     .onConflictDoNothing();
   return getPodcast(db, feedKey);
+}
+
+export function listSubscribedFeeds(db) {
+  return db
+    .select({ title: podcasts.title, feedUrl: podcasts.feedUrl })
+    .from(podcasts)
+    .where(eq(podcasts.subscribed, true))
+    .orderBy(sql`${podcasts.title} collate nocase`);
 }

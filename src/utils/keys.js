@@ -2,7 +2,7 @@ import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { normalizeFeedUrl } from './urls';
 
-const hashText = text => bytesToHex(sha256(utf8ToBytes(text)));
+export const hashText = text => bytesToHex(sha256(utf8ToBytes(text)));
 
 export const createFeedKey = feedUrl => hashText(normalizeFeedUrl(feedUrl));
 

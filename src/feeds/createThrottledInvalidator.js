@@ -1,0 +1,34 @@
+const INTERVAL_MS = 500;
+
+/** Lets screens follow a long refresh without re-reading after every batch. */
+export function createThrottledInvalidator(invalidateTags) {
+  const pendingTags = new Set();
+  let timer = null;
+
+  function flush() {
+    clearTimeout(timer);
+    timer = null;
+    if (pendingTags.size > 0) {
+      const tags = [...pendingTags];
+      pendingTags.clear();
+      invalidateTags(tags);
+    }
+  }
+
+  function flushAndWait() {
+    const hadTags = pendingTags.size > 0;
+    flush();
+    if (hadTags) {
+      timer = setTimeout(flushAndWait, INTERVAL_MS);
+    }
+  }
+
+  function invalidate(tags) {
+    tags.forEach(tag => pendingTags.add(tag));
+    if (timer === null) {
+      flushAndWait();
+    }
+  }
+
+  return { invalidate, flush };
+}

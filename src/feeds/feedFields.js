@@ -1,0 +1,51 @@
+import { collapseWhitespace } from '../utils/text';
+import { hasHttpScheme, parseHttpUrl } from '../utils/urls';
+import {
+  decodeEntities,
+  filterElements,
+  readAttribute,
+  readText,
+} from '../utils/xml';
+
+const MAX_LINE_LENGTH = 1000;
+const MAX_HTML_LENGTH = 100000;
+
+/** Returns an absolute HTTP(S) URL, as published if it is one, or null. */
+export function resolveUrl(text, baseUrl) {
+  if (hasHttpScheme(text)) {
+    return text;
+  }
+  return text ? (parseHttpUrl(text, baseUrl)?.href ?? null) : null;
+}
+
+function readFirstText(elements, names) {
+  for (const name of names) {
+    const text = readText(elements, name);
+    if (text) {
+      return text;
+    }
+  }
+  return '';
+}
+
+/** Decodes entities again, since publishers escape titles twice or in CDATA. */
+export const readLine = (elements, names) =>
+  collapseWhitespace(
+    decodeEntities(readFirstText(elements, names).slice(0, MAX_LINE_LENGTH)),
+  );
+
+export const readHtml = (elements, names) =>
+  readFirstText(elements, names).slice(0, MAX_HTML_LENGTH);
+
+/** Returns the Atom links with the given `rel`, which defaults to alternate. */
+export const filterLinks = (elements, relation) =>
+  ['link', 'atom:link', 'atom10:link']
+    .flatMap(name => filterElements(elements, name))
+    .filter(link => (readAttribute(link, 'rel') || 'alternate') === relation);
+
+export function readWebsiteUrl(elements, baseUrl) {
+  const url =
+    readText(elements, 'link') ||
+    readAttribute(filterLinks(elements, 'alternate')[0], 'href');
+  return resolveUrl(url, baseUrl);
+}

@@ -1,0 +1,50 @@
+import { declaresEntities, findRootTag, scanTags } from '../utils/xml';
+import { createFeedError } from './feedErrors';
+
+const ITEM_TAG_BY_ROOT = new Map([
+  ['rss', 'item'],
+  ['feed', 'entry'],
+]);
+const HTML_ROOT = /^(?:html|head|body|meta|script|div|h1|p)$/;
+
+function findFeedRoot(text) {
+  const root = findRootTag(text);
+  if (!ITEM_TAG_BY_ROOT.has(root?.name)) {
+    throw createFeedError(HTML_ROOT.test(root?.name) ? 'webPage' : 'notFeed');
+  }
+  if (declaresEntities(text, root)) {
+    throw createFeedError('malformed');
+  }
+  return root;
+}
+
+/**
+ * Cuts a feed into the XML inside each item and the XML around the items, so
+ * that items can be parsed one at a time, or not at all if they are unchanged.
+ */
+export async function splitFeed(text, slicer) {
+  const root = findFeedRoot(text);
+  const itemTag = ITEM_TAG_BY_ROOT.get(root.name);
+  const items = [];
+  const channelParts = [];
+  let partStart = root.start;
+  let isInItem = false;
+  let isComplete = false;
+
+  function cutAtTag({ name, isClosing, start, end }) {
+    if (isComplete || (name === root.name && !isClosing)) {
+      return;
+    }
+    (isInItem ? items : channelParts).push(text.slice(partStart, start));
+    partStart = text.indexOf('>', end) + 1 || text.length;
+    isInItem = !isClosing && text[partStart - 2] !== '/';
+    isComplete = name === root.name;
+  }
+
+  const tags = scanTags(text, `${itemTag}|${root.name}`, root.end);
+  await slicer.forEach(tags, cutAtTag);
+  if (!isComplete) {
+    throw createFeedError('truncated');
+  }
+  return { channelXml: `${channelParts.join('')}</${root.name}>`, items };
+}

@@ -1,0 +1,114 @@
+import { isomorphicDecode, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { decodeHTMLStrict } from 'entities/decode';
+import { XMLParser } from 'fast-xml-parser';
+
+export const MAX_DEPTH = 100;
+const DECLARATION_BYTES = 256;
+const DECLARED_ENCODING = /<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)/i;
+const CONTENT_TYPE_CHARSET = /charset\s*=\s*["']?([\w.:-]+)/i;
+const CDATA_SECTION = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/;
+const ENTITY_DECLARATION = /<!ENTITY\s+[^%\s]/;
+const ATTRIBUTES = ':@';
+const TEXT = '#text';
+
+/** Throws a RangeError if the declared encoding is unknown. */
+export function decodeDocument(bytes, contentType = '') {
+  const start = isomorphicDecode(bytes.subarray(0, DECLARATION_BYTES));
+  const label =
+    DECLARED_ENCODING.exec(start)?.[1] ??
+    CONTENT_TYPE_CHARSET.exec(contentType)?.[1];
+  return legacyHookDecode(bytes, label);
+}
+
+/**
+ * Yields `{name, isClosing, start, end}` for each tag outside comments and CDATA
+ * whose name matches `namePattern`. `end` is the index after the tag's name.
+ */
+export function* scanTags(text, namePattern, fromIndex = 0) {
+  const pattern = new RegExp(
+    `<(?:(!--)|(!\\[CDATA\\[)|(/?)(${namePattern})(?=[\\s/>]))`,
+    'gi',
+  );
+  pattern.lastIndex = fromIndex;
+  let match;
+  while ((match = pattern.exec(text))) {
+    const [, commentStart, , slash, name] = match;
+    if (name) {
+      yield {
+        name: name.toLowerCase(),
+        isClosing: slash === '/',
+        start: match.index,
+        end: pattern.lastIndex,
+      };
+    } else {
+      const end = text.indexOf(commentStart ? '-->' : ']]>', pattern.lastIndex);
+      if (end === -1) {
+        return;
+      }
+      pattern.lastIndex = end;
+    }
+  }
+}
+
+/** Returns the root element's opening tag, or null if there is no element. */
+export function findRootTag(text) {
+  const { value: tag } = scanTags(text, '[a-z][\\w:.-]*').next();
+  return tag ?? null;
+}
+
+/** Custom entities are never expanded, so a document that needs them is refused. */
+export const declaresEntities = (text, rootTag) =>
+  ENTITY_DECLARATION.test(text.slice(0, rootTag.start));
+
+const toLowerCase = name => name.toLowerCase();
+
+/**
+ * Returns a function that parses XML into an array of elements, with lowercase
+ * names. It throws on a syntax error or on nesting deeper than `MAX_DEPTH`.
+ * `readText` reads the elements at `textPaths`, which may hold unescaped HTML.
+ */
+export function createXmlParser(textPaths = []) {
+  const parser = new XMLParser({
+    preserveOrder: true,
+    ignoreAttributes: false,
+    attributeNamePrefix: '',
+    transformTagName: toLowerCase,
+    transformAttributeName: toLowerCase,
+    parseTagValue: false,
+    processEntities: false,
+    jPath: false,
+    maxNestedTags: MAX_DEPTH,
+    stopNodes: textPaths,
+  });
+  return xml => parser.parse(xml);
+}
+
+export const filterElements = (elements, name) =>
+  elements.filter(element => name in element);
+
+export const findElement = (elements, name) =>
+  elements.find(element => name in element);
+
+/** Returns the children of the first element called `name`. */
+export const getChildren = (elements, name) =>
+  findElement(elements, name)?.[name] ?? [];
+
+// Strict decoding requires the semicolon, so `?a=1&copy=2` stays intact.
+export const decodeEntities = decodeHTMLStrict;
+
+export const readAttribute = (element, name) =>
+  decodeEntities(element?.[ATTRIBUTES]?.[name] ?? '').trim();
+
+/** Returns the text of the first element called `name` that has any, or ''. */
+export function readText(elements, name) {
+  for (const element of elements) {
+    const text = element[name]?.[0]?.[TEXT]?.split(CDATA_SECTION)
+      .map((part, index) => (index % 2 === 0 ? decodeEntities(part) : part))
+      .join('')
+      .trim();
+    if (text) {
+      return text;
+    }
+  }
+  return '';
+}
