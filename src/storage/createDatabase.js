@@ -15,6 +15,8 @@ function createQueryBuilder(executeSql) {
       const rows = await executeSql(sql, params);
       return { rows: method === 'get' ? rows[0] : rows };
     },
+    // This driver reads `casing` only from its third argument.
+    undefined,
     { casing: 'snake_case' },
   );
 }

@@ -1,3 +1,4 @@
+import { AppError } from '../utils/errors';
 import migrations from './migrations/bundle.json';
 import { runInTransaction } from './runInTransaction';
 
@@ -5,8 +6,9 @@ import { runInTransaction } from './runInTransaction';
 export async function migrate(executeSql) {
   const [[version]] = await executeSql('PRAGMA user_version', []);
   if (version > migrations.length) {
-    throw new Error(
-      `Database version ${version} is newer than the supported version ${migrations.length}`,
+    throw new AppError(
+      'newer_database',
+      'This library was saved by a newer Milepost. Update the app.',
     );
   }
   for (let index = version; index < migrations.length; index += 1) {

@@ -15,8 +15,10 @@ export function isDiskFullError(error) {
 }
 
 export function getUserMessage(error) {
-  if (error?.userMessage) {
-    return error.userMessage;
+  // drizzle wraps whatever a statement throws.
+  const userMessage = error?.userMessage ?? error?.cause?.userMessage;
+  if (userMessage) {
+    return userMessage;
   }
   return isDiskFullError(error)
     ? 'Your phone is out of storage. Free up some space and try again.'
