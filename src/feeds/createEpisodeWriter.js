@@ -21,7 +21,9 @@ const DELETE_BATCH_SIZE = 20;
 function toColumns(entry, baseUrl) {
   const { sourceId, contentHash, itemXml, episode, isParsed } = entry;
   const { guid, ...fields } = isParsed ? episode : parseItem(itemXml, baseUrl);
-  return { ...fields, sourceId, contentHash };
+  // Publishers write 0 for an unknown duration.
+  const durationSec = fields.durationSec || null;
+  return { ...fields, durationSec, sourceId, contentHash };
 }
 
 /**

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { findOrCreatePodcast } from '../storage/podcasts';
 import {
   deleteStalePreviews,
@@ -8,11 +7,11 @@ import { createTimeSlicer } from '../utils/createTimeSlicer';
 import { parseFeedUrl } from '../utils/urls';
 import { createCredentialStore } from './createCredentialStore';
 import { createPodcastUpdater } from './createPodcastUpdater';
+import { createRefreshScheduler } from './createRefreshScheduler';
 import { createThrottledInvalidator } from './createThrottledInvalidator';
 import { createFeedError } from './feedErrors';
 
 export const INITIAL_REFRESH_STATE = { refreshingIds: {} };
-export const MAX_CONCURRENT_FEEDS = 4;
 
 const HOUR_MS = 60 * 60 * 1000;
 const STALE_AFTER_MS = HOUR_MS;
@@ -26,102 +25,24 @@ function requireFeedAddress(urlText) {
   return address;
 }
 
-/** Decides when feeds are fetched, and how many at once. */
+/** Adds podcasts and keeps them up to date. */
 export function createFeedService(context) {
   const { platform, database, events, network, reportError } = context;
   const stopController = new AbortController();
-  const { signal } = stopController;
   const slicer = createTimeSlicer();
   const credentialStore = createCredentialStore(context);
   const invalidator = createThrottledInvalidator(context.invalidateTags);
-  const updater = createPodcastUpdater({
+  const feedContext = {
     ...context,
+    signal: stopController.signal,
     slicer,
-    signal,
     credentialStore,
+    invalidator,
     onEpisodesChanged: () => invalidator.invalidate(['Podcasts', 'Episodes']),
-  });
-  const limitConcurrency = pLimit(MAX_CONCURRENT_FEEDS);
-  const lastUpdatesById = new Map();
-  const refreshesById = new Map();
-  let activeRequestCount = 0;
+  };
+  const updater = createPodcastUpdater(feedContext);
+  const scheduler = createRefreshScheduler({ ...feedContext, updater });
   let unsubscribeFromLifecycle;
-
-  /** Runs `update` after the podcast's earlier updates have settled. */
-  async function runExclusively(podcastId, update) {
-    const previous = lastUpdatesById.get(podcastId) ?? Promise.resolve();
-    const current = previous.then(update, update);
-    lastUpdatesById.set(podcastId, current);
-    try {
-      return await current;
-    } finally {
-      if (lastUpdatesById.get(podcastId) === current) {
-        lastUpdatesById.delete(podcastId);
-      }
-      invalidator.invalidate(['Podcasts']);
-    }
-  }
-
-  /** Screens are up to date when the returned promise settles. */
-  async function trackRequest(runRequest) {
-    activeRequestCount += 1;
-    try {
-      return await runRequest();
-    } finally {
-      activeRequestCount -= 1;
-      invalidator.flush();
-      if (activeRequestCount === 0 && !signal.aborted) {
-        events.emit('refreshFinished');
-      }
-    }
-  }
-
-  const runUpdate = (podcastId, update) =>
-    trackRequest(() => runExclusively(podcastId, update));
-
-  function publishRefreshingIds() {
-    const entries = [...refreshesById.keys()].map(id => [id, true]);
-    context.publishState({ refreshingIds: Object.fromEntries(entries) });
-  }
-
-  function shareRefresh(podcastId) {
-    if (!refreshesById.has(podcastId)) {
-      const refresh = runExclusively(podcastId, () =>
-        updater.refreshPodcast(podcastId),
-      ).finally(() => {
-        refreshesById.delete(podcastId);
-        publishRefreshingIds();
-      });
-      refreshesById.set(podcastId, refresh);
-      publishRefreshingIds();
-    }
-    return refreshesById.get(podcastId);
-  }
-
-  /** Feeds that have not started by `deadlineAt` are left for the next time. */
-  async function refreshInTurn(podcastIds, { onResult, deadlineAt }) {
-    let failedCount = 0;
-    await limitConcurrency.map(podcastIds, async podcastId => {
-      await slicer.yieldIfDue();
-      if (signal.aborted || platform.getTime() >= deadlineAt) {
-        return;
-      }
-      const { errorCode } = await shareRefresh(podcastId);
-      failedCount += errorCode ? 1 : 0;
-      await onResult?.({ podcastId, errorCode });
-    });
-    return { failedCount };
-  }
-
-  const refreshAll = ({ onlyStale, deadlineAt } = {}) =>
-    trackRequest(async () => {
-      const podcastIds = await listPodcastIdsToRefresh(database, {
-        refreshedBefore: onlyStale
-          ? platform.getTime() - STALE_AFTER_MS
-          : undefined,
-      });
-      return refreshInTurn(podcastIds, { deadlineAt });
-    });
 
   async function addFeed(urlText, details) {
     const { url, credentials } = requireFeedAddress(urlText);
@@ -135,6 +56,20 @@ export function createFeedService(context) {
     return id;
   }
 
+  async function refreshAll({ onlyStale, deadlineAt } = {}) {
+    const podcastIds = await listPodcastIdsToRefresh(
+      database,
+      onlyStale ? { refreshedBefore: platform.getTime() - STALE_AFTER_MS } : {},
+    );
+    return scheduler.refreshMany(podcastIds, { deadlineAt });
+  }
+
+  function refreshStaleFeeds() {
+    if (network.get().isConnected) {
+      refreshAll({ onlyStale: true }).catch(reportError);
+    }
+  }
+
   async function removeStalePreviews() {
     const removed = await deleteStalePreviews(database, {
       attemptedBefore: platform.getTime() - PREVIEW_LIFETIME_MS,
@@ -145,23 +80,6 @@ export function createFeedService(context) {
     if (removed.length > 0) {
       context.invalidateTags(['Podcasts', 'Episodes']);
     }
-  }
-
-  let isRefreshingStale = false;
-  let isStaleCheckPending = false;
-
-  /** A call during a run starts one more run, instead of queueing every feed twice. */
-  async function refreshStaleFeeds() {
-    isStaleCheckPending = true;
-    if (isRefreshingStale) {
-      return;
-    }
-    isRefreshingStale = true;
-    while (isStaleCheckPending && network.get().isConnected) {
-      isStaleCheckPending = false;
-      await refreshAll({ onlyStale: true }).catch(reportError);
-    }
-    isRefreshingStale = false;
   }
 
   function handleLifecycleChange(isForeground) {
@@ -192,35 +110,35 @@ export function createFeedService(context) {
 
     stop() {
       stopController.abort();
-      invalidator.flush();
+      invalidator.stop();
       unsubscribeFromLifecycle?.();
       events.off('networkChanged', refreshStaleFeeds);
       events.off('subscriptionsChanged', handleSubscriptionsChange);
     },
 
-    slicer,
     addFeed,
     refreshAll,
+    refreshPodcast: scheduler.refreshOne,
     saveCredentials: credentialStore.saveCredentials,
     getAuthHeaders: credentialStore.getAuthHeaders,
 
-    /** Bypasses the concurrency limit, because the listener is waiting. */
-    refreshPodcast: podcastId => trackRequest(() => shareRefresh(podcastId)),
-
     /** Calls `onResult({podcastId, errorCode})` as each podcast finishes. */
     refreshPodcasts: (podcastIds, onResult) =>
-      trackRequest(() => refreshInTurn(podcastIds, { onResult })),
+      scheduler.refreshMany(podcastIds, { onResult }),
 
     loadOlderEpisodes: podcastId =>
-      runUpdate(podcastId, () => updater.loadOlderEpisodes(podcastId)),
+      scheduler.runUpdate(podcastId, () =>
+        updater.loadOlderEpisodes(podcastId),
+      ),
 
     replaceFeedUrl: (podcastId, urlText) =>
-      runUpdate(podcastId, () =>
+      scheduler.runUpdate(podcastId, () =>
         updater.replaceAddress(podcastId, requireFeedAddress(urlText)),
       ),
 
+    /** Stores the credentials only if the publisher accepts them. */
     setCredentials: (podcastId, credentials) =>
-      runUpdate(podcastId, () =>
+      scheduler.runUpdate(podcastId, () =>
         updater.replaceAddress(podcastId, { credentials }),
       ),
   };

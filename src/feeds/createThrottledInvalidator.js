@@ -4,6 +4,7 @@ const INTERVAL_MS = 500;
 export function createThrottledInvalidator(invalidateTags) {
   const pendingTags = new Set();
   let timer = null;
+  let isStopped = false;
 
   function flush() {
     clearTimeout(timer);
@@ -24,11 +25,20 @@ export function createThrottledInvalidator(invalidateTags) {
   }
 
   function invalidate(tags) {
+    if (isStopped) {
+      return;
+    }
     tags.forEach(tag => pendingTags.add(tag));
     if (timer === null) {
       flushAndWait();
     }
   }
 
-  return { invalidate, flush };
+  function stop() {
+    isStopped = true;
+    pendingTags.clear();
+    clearTimeout(timer);
+  }
+
+  return { invalidate, flush, stop };
 }

@@ -119,7 +119,7 @@ export function parseItem(itemXml, baseUrl) {
     guid: (guid || enclosure.url).replace(/\n/g, ' '),
     title: readLine(elements, TITLE_TAGS) || 'Untitled episode',
     publishedAt: parseFeedDate(readLine(elements, DATE_TAGS)),
-    durationSec: Math.trunc(durationSec) || null,
+    durationSec: durationSec && Math.trunc(durationSec),
     audioUrl: enclosure.absoluteUrl,
     audioType: enclosure.type || null,
     audioBytes: enclosure.byteCount,

@@ -1,5 +1,6 @@
 import { findOrCreatePodcast, listSubscribedFeeds } from '../storage/podcasts';
 import { writeSubscription } from '../storage/subscriptions';
+import { createTimeSlicer } from '../utils/createTimeSlicer';
 import { AppError } from '../utils/errors';
 import { checkOpmlSize, readOpml } from './readOpml';
 import { writeOpml } from './writeOpml';
@@ -18,7 +19,7 @@ export const INITIAL_IMPORT_STATE = {
 
 export function createOpmlService(context) {
   const { platform, database, events, clock, feeds, publishState } = context;
-  const { slicer } = feeds;
+  const slicer = createTimeSlicer();
   let latestImportId = 0;
 
   /** Returns the podcast, or null if the listener already follows it. */

@@ -22,12 +22,12 @@ export function createTimeSlicer() {
 
   function startNextSlice() {
     lastTurn = lastTurn.then(waitForNextTask).then(() => {
-      sliceEndsAt = performance.now() + SLICE_MS;
+      sliceEndsAt = Date.now() + SLICE_MS;
     });
     return lastTurn;
   }
 
-  const isSliceOver = () => performance.now() >= sliceEndsAt;
+  const isSliceOver = () => Date.now() >= sliceEndsAt;
 
   return {
     async yieldIfDue() {

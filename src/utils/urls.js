@@ -70,7 +70,9 @@ export function parseFeedUrl(text) {
           password: decodeUserInfo(url.password),
         }
       : null;
-  return { url: url.origin + url.pathname + url.search, credentials };
+  const path = url.pathname + url.search;
+  const isBareHost = path === '/' && !address.endsWith('/');
+  return { url: url.origin + (isBareHost ? '' : path), credentials };
 }
 
 /** Also true for a partly typed URL, which must not reach the search server. */
