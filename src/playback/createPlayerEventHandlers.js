@@ -2,6 +2,7 @@ import { getEndPosition, isEarlyEnd } from './playbackRules';
 
 /** An end event further than this from the player's position is the previous track's. */
 const END_EVENT_TOLERANCE_SEC = 5;
+const PLAYING_EVIDENCE_SEC = 4;
 
 /** Handlers of the player's events, by type. Each runs exclusively, with a loaded track. */
 export function createPlayerEventHandlers(context) {
@@ -26,7 +27,18 @@ export function createPlayerEventHandlers(context) {
     }
   }
 
+  /** Notices audio that resumed after buffering without a state event. */
+  async function detectPlaying() {
+    const { positionSec } = await player.getProgress();
+    if (positionSec - state.get().positionSec >= PLAYING_EVIDENCE_SEC) {
+      state.update({ status: 'playing' });
+    }
+  }
+
   async function handleProgress() {
+    if (state.get().status === 'buffering') {
+      await detectPlaying();
+    }
     if (state.get().status !== 'playing') {
       return;
     }

@@ -1,0 +1,40 @@
+import { useSelector } from 'react-redux';
+import { useServices } from '../../hooks/useServices';
+import { formatClockTime, formatCount } from '../../utils/format';
+import { SheetRow, SheetTitle } from '../sheets/SheetParts';
+
+const MINUTE_OPTIONS = [5, 15, 30, 45, 60];
+
+function describeTimer(sleepTimer) {
+  if (sleepTimer === null) {
+    return 'The audio fades out, then pauses.';
+  }
+  return sleepTimer.mode === 'minutes'
+    ? `Pauses in ${formatClockTime(sleepTimer.remainingSec)}.`
+    : 'Stops when this episode ends.';
+}
+
+export function SleepTimerSheet() {
+  const { playback } = useServices();
+  const sleepTimer = useSelector(state => state.playback.sleepTimer);
+  return (
+    <>
+      <SheetTitle title="Sleep timer" description={describeTimer(sleepTimer)} />
+      {MINUTE_OPTIONS.map(minutes => (
+        <SheetRow
+          key={minutes}
+          label={formatCount(minutes, 'minute')}
+          onPress={() => playback.startSleepTimer(minutes)}
+        />
+      ))}
+      <SheetRow label="End of episode" onPress={playback.sleepAtEndOfEpisode} />
+      {sleepTimer && (
+        <SheetRow
+          label="Turn off"
+          color="danger"
+          onPress={playback.cancelSleepTimer}
+        />
+      )}
+    </>
+  );
+}
