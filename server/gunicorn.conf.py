@@ -14,6 +14,8 @@ keepalive = 130
 # Sockets never finish on their own, so a shutdown always waits this long.
 graceful_timeout = 5
 
+control_socket_disable = True
+
 # The format has no IP address, query string or header.
 accesslog = "-"
 access_log_format = "%(t)s %(m)s %(U)s %(s)s %(M)sms"

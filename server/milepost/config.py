@@ -43,6 +43,7 @@ DEFAULT_CONFIG: dict[str, Any] = {
         # Keeps search terms and keys out of logged exceptions.
         "hide_parameters": True,
         "max_overflow": 0,
+        "pool_pre_ping": True,
         "pool_size": 10,
         "pool_timeout": 5,
     },
@@ -107,7 +108,10 @@ def _build_redis_settings(redis_url: str) -> dict[str, Any]:
     if not redis_url.startswith(("redis://", "rediss://")):
         raise ConfigError("REDIS_URL must start with redis:// or rediss://")
     return {
-        "CELERY": {"broker_url": redis_url, "broker_transport_options": REDIS_TIMEOUTS},
+        "CELERY": {
+            "broker_url": redis_url,
+            "broker_transport_options": {**REDIS_TIMEOUTS, "max_retries": 0},
+        },
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUTS),
         "RATELIMIT_STORAGE_URI": redis_url,
