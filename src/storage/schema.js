@@ -8,6 +8,7 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
+import { hasUnspacedTitle } from './unspacedScripts';
 
 // Every `…At` column holds Unix time in milliseconds.
 
@@ -104,6 +105,9 @@ export const episodes = sqliteTable(
     index('episodes_new')
       .on(table.publishedAt)
       .where(sql`is_new = 1`),
+    index('episodes_unspaced_title')
+      .on(table.publishedAt, table.title)
+      .where(hasUnspacedTitle('title')),
     index('episodes_auto_download')
       .on(table.id)
       .where(sql`is_auto_download_pending = 1`),

@@ -47,6 +47,7 @@ CREATE TABLE `episodes` (
 CREATE UNIQUE INDEX `episodes_episode_key` ON `episodes` (`episode_key`);--> statement-breakpoint
 CREATE INDEX `episodes_podcast` ON `episodes` (`podcast_id`,`published_at`);--> statement-breakpoint
 CREATE INDEX `episodes_new` ON `episodes` (`published_at`) WHERE is_new = 1;--> statement-breakpoint
+CREATE INDEX `episodes_unspaced_title` ON `episodes` (`published_at`,`title`) WHERE title glob '*[฀-໿぀-鿿]*';--> statement-breakpoint
 CREATE INDEX `episodes_auto_download` ON `episodes` (`id`) WHERE is_auto_download_pending = 1;--> statement-breakpoint
 CREATE INDEX `episodes_auto_queue` ON `episodes` (`id`) WHERE is_auto_queue_pending = 1;--> statement-breakpoint
 CREATE TABLE `key_values` (

@@ -42,20 +42,39 @@ CREATE TRIGGER positions_count_update AFTER UPDATE OF played ON positions WHEN n
   WHERE id = (SELECT podcast_id FROM episodes WHERE episode_key = new.episode_key);
 END;
 --> statement-breakpoint
--- Trigrams match inside words, which languages without spaces require.
-CREATE VIRTUAL TABLE episode_titles USING fts5(
-  title, content = 'episodes', content_rowid = 'id', tokenize = 'trigram remove_diacritics 1'
+-- Word indexes for searching the library.
+CREATE VIRTUAL TABLE episode_words USING fts5(
+  title, podcast_id, content = 'episodes', content_rowid = 'id',
+  prefix = '1 2 3', tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"
 );
 --> statement-breakpoint
-CREATE TRIGGER episode_titles_insert AFTER INSERT ON episodes BEGIN
-  INSERT INTO episode_titles (rowid, title) VALUES (new.id, new.title);
+CREATE TRIGGER episode_words_insert AFTER INSERT ON episodes BEGIN
+  INSERT INTO episode_words (rowid, title, podcast_id) VALUES (new.id, new.title, new.podcast_id);
 END;
 --> statement-breakpoint
-CREATE TRIGGER episode_titles_delete AFTER DELETE ON episodes BEGIN
-  INSERT INTO episode_titles (episode_titles, rowid, title) VALUES ('delete', old.id, old.title);
+CREATE TRIGGER episode_words_delete AFTER DELETE ON episodes BEGIN
+  INSERT INTO episode_words (episode_words, rowid, title, podcast_id) VALUES ('delete', old.id, old.title, old.podcast_id);
 END;
 --> statement-breakpoint
-CREATE TRIGGER episode_titles_update AFTER UPDATE OF title ON episodes WHEN new.title <> old.title BEGIN
-  INSERT INTO episode_titles (episode_titles, rowid, title) VALUES ('delete', old.id, old.title);
-  INSERT INTO episode_titles (rowid, title) VALUES (new.id, new.title);
+CREATE TRIGGER episode_words_update AFTER UPDATE OF title, podcast_id ON episodes
+WHEN new.title <> old.title OR new.podcast_id <> old.podcast_id BEGIN
+  INSERT INTO episode_words (episode_words, rowid, title, podcast_id) VALUES ('delete', old.id, old.title, old.podcast_id);
+  INSERT INTO episode_words (rowid, title, podcast_id) VALUES (new.id, new.title, new.podcast_id);
+END;
+--> statement-breakpoint
+CREATE VIRTUAL TABLE podcast_words USING fts5(
+  title, id UNINDEXED, tokenize = "unicode61 remove_diacritics 2 categories 'L* N* M*'"
+);
+--> statement-breakpoint
+CREATE TRIGGER podcast_words_insert AFTER INSERT ON podcasts BEGIN
+  INSERT INTO podcast_words (title, id) VALUES (new.title || ' ' || new.author, new.id);
+END;
+--> statement-breakpoint
+CREATE TRIGGER podcast_words_delete AFTER DELETE ON podcasts BEGIN
+  DELETE FROM podcast_words WHERE id = old.id;
+END;
+--> statement-breakpoint
+CREATE TRIGGER podcast_words_update AFTER UPDATE OF title, author ON podcasts
+WHEN new.title <> old.title OR new.author <> old.author BEGIN
+  UPDATE podcast_words SET title = new.title || ' ' || new.author WHERE id = new.id;
 END;
