@@ -39,7 +39,7 @@ export function listPodcastEpisodes(
     filter: and(
       eq(episodes.podcastId, podcastId),
       isUnplayedOnly ? IS_UNPLAYED : undefined,
-      searchText ? matchEpisodeTitle(searchText) : undefined,
+      searchText ? matchEpisodeTitle(podcastId, searchText) : undefined,
     ),
     sortColumn: episodes.publishedAt,
     isAscending: isOldestFirst,

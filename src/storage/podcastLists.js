@@ -10,8 +10,7 @@ const SORT_ORDERS = {
   title: [],
 };
 
-/** `sortName` is a value of the `librarySort` setting. */
-export function listSubscribedPodcasts(db, sortName = 'title') {
+export function selectPodcastSummaries(db) {
   return db
     .select({
       id: podcasts.id,
@@ -22,7 +21,12 @@ export function listSubscribedPodcasts(db, sortName = 'title') {
       refreshErrorCode: podcasts.refreshErrorCode,
       unplayedCount,
     })
-    .from(podcasts)
+    .from(podcasts);
+}
+
+/** `sortName` is a value of the `librarySort` setting. */
+export function listSubscribedPodcasts(db, sortName = 'title') {
+  return selectPodcastSummaries(db)
     .where(eq(podcasts.subscribed, true))
     .orderBy(...SORT_ORDERS[sortName], sql`${podcasts.title} collate nocase`);
 }

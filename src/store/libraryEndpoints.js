@@ -1,4 +1,3 @@
-import { searchLibrary } from '../library/searchLibrary';
 import {
   countNewEpisodes,
   EPISODE_PAGE_SIZE,
@@ -9,6 +8,7 @@ import {
 import { getEpisodeDetails } from '../storage/episodeSummaries';
 import { listSubscribedPodcasts } from '../storage/podcastLists';
 import { getPodcast } from '../storage/podcasts';
+import { searchLibrary } from '../storage/titleSearch';
 import { defineQuery } from './defineQuery';
 import { storageApi } from './storageApi';
 

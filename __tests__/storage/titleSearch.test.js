@@ -1,4 +1,4 @@
-import { searchLibrary } from '../../src/library/searchLibrary';
+import { searchLibrary } from '../../src/storage/titleSearch';
 import { insertEpisodes, insertPodcast } from '../support/builders';
 import { createTestDatabase } from '../support/createTestPlatform';
 
@@ -36,18 +36,22 @@ test.each([
   ['creme brulee', TITLES[1]],
   ['歴史', TITLES[2]],
   ['"quoted"', TITLES[3]],
-  ['%', TITLES[3]],
+  ['100%', TITLES[3]],
   ['ai you', TITLES[4]],
 ])('%p finds only the episode %p', async (searchText, expectedTitle) => {
   expect(await findTitles('episodes', searchText)).toEqual([expectedTitle]);
 });
 
-test.each(['harbour OR creme', 'title:night', 'NEAR(night', "'; --"])(
-  'query syntax in %p is ordinary text',
-  async searchText => {
-    expect(await findTitles('episodes', searchText)).toEqual([]);
-  },
-);
+test.each([
+  'harbour OR creme',
+  'title:night',
+  'NEAR(night',
+  "'; --",
+  '"',
+  '\0',
+])('query syntax in %p is ordinary text', async searchText => {
+  expect(await findTitles('episodes', searchText)).toEqual([]);
+});
 
 test.each(['econ', 'nord'])('%p finds the podcast', async searchText => {
   expect(await findTitles('podcasts', searchText)).toEqual(['Économie']);
