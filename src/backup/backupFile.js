@@ -11,10 +11,11 @@ import { parseFeedUrl } from '../utils/urls';
 const FORMAT = 'milepost-backup';
 const VERSION = 1;
 export const MAX_BACKUP_BYTES = 64 * 1000 * 1000;
+const MAX_TIMESTAMP = Date.UTC(9999, 11, 31);
 const MAX_POSITION_SEC = 2 ** 31 - 1;
 
 const key = z.string().check(z.regex(/^[0-9a-f]{64}$/));
-const timestamp = z.int().check(z.gte(0));
+const timestamp = z.int().check(z.gte(0), z.lte(MAX_TIMESTAMP));
 const seconds = z.int().check(z.gte(0), z.lte(MAX_POSITION_SEC));
 const feedUrl = z.pipe(
   z.string().check(z.refine(text => parseFeedUrl(text) !== null)),

@@ -1,16 +1,27 @@
 import { format } from 'date-fns/format';
-import { createBackgroundTasks } from '../downloads/createBackgroundTasks';
-import { subscribeToEvents } from '../downloads/subscribeToEvents';
-import { findPodcastByFeedKey, readBackupRecords } from '../storage/backups';
+import {
+  findPodcastByFeedKey,
+  listPositionRecords,
+  listSubscriptionRecords,
+} from '../storage/backups';
 import { updatePodcast } from '../storage/podcasts';
 import { mergePositions } from '../storage/positions';
 import { mergeSubscriptions } from '../storage/subscriptions';
+import { createBackgroundTasks } from '../utils/createBackgroundTasks';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { assertBackupSize, parseBackup, serializeBackup } from './backupFile';
 import {
   addPendingEntries,
   listPendingEntries,
+  listQueueEntries,
   settlePendingEntries,
 } from './restoredQueue';
+
+const readRecords = async tx => ({
+  subscriptions: await listSubscriptionRecords(tx),
+  positions: await listPositionRecords(tx),
+  queue: await listQueueEntries(tx),
+});
 
 /** A timestamp from a wrong clock would otherwise override all later changes. */
 const clampTimestamps = (records, now) =>
@@ -69,7 +80,7 @@ export function createBackupService(context) {
 
   async function exportBackup() {
     const exportedAt = clock.getSyncTime();
-    const records = await database.transaction(readBackupRecords);
+    const records = await database.transaction(readRecords);
     await platform.share.shareFile({
       fileName: `milepost-backup-${format(exportedAt, 'yyyy-MM-dd')}.json`,
       mimeType: 'application/json',

@@ -1,77 +1,98 @@
+// A backup holds no episodes, so its queue entries are stored as pending until
+// their feeds have loaded. Settled entries stay until the last one settles,
+// because they give a late entry its index.
+
+import { insertIds } from '../queue/queueOrder';
 import {
   findPodcastByFeedKey,
   findQueuedEpisode,
-  getLastSortOrder,
-  insertRestoredQueueItem,
+  listQueueRecords,
 } from '../storage/backups';
 import { getValue, setValue } from '../storage/keyValues';
 import { findOrCreatePodcast, getPodcast } from '../storage/podcasts';
+import { listQueuedIds, replaceQueue } from '../storage/queueItems';
 
-// A backup holds no episodes, so its queue entries are stored as pending until
-// their feeds have loaded.
-
-const STORAGE_KEY = 'pendingQueueEntries';
+const STORAGE_KEY = 'restoredQueueEntries';
 const PENDING_TIMEOUT_MS = 30 * 24 * 60 * 60 * 1000;
 
+const isPending = entry => !entry.isSettled;
+
+const readEntries = async db => (await getValue(db, STORAGE_KEY)) ?? [];
+
+const saveEntries = (db, entries) =>
+  setValue(db, STORAGE_KEY, entries.some(isPending) ? entries : null);
+
 export const listPendingEntries = async db =>
-  (await getValue(db, STORAGE_KEY)) ?? [];
+  (await readEntries(db)).filter(isPending);
 
-const savePendingEntries = (db, entries) =>
-  setValue(db, STORAGE_KEY, entries.length > 0 ? entries : null);
-
-/** Reserves each entry's `sortOrder`, because feeds load in any order. */
-export async function addPendingEntries(tx, { queue, exportedAt }, restoredAt) {
-  const lastSortOrder = await getLastSortOrder(tx);
-  const entries = await listPendingEntries(tx);
-  for (const [index, { episodeKey, feedKey, feedUrl }] of queue.entries()) {
-    const podcast =
-      (await findPodcastByFeedKey(tx, feedKey)) ??
-      (await findOrCreatePodcast(tx, { feedUrl }));
-    entries.push({
-      podcastId: podcast.id,
-      episodeKey,
-      feedKey,
-      sortOrder: lastSortOrder + (index + 1) / (queue.length + 1),
-      exportedAt,
-      restoredAt,
-    });
-  }
-  await savePendingEntries(tx, entries);
+/** Returns the `queue` of a new backup: the stored items, then the pending ones. */
+export async function listQueueEntries(tx) {
+  const pending = await listPendingEntries(tx);
+  return [...(await listQueueRecords(tx)), ...pending.map(({ item }) => item)];
 }
 
-/** Returns false while the entry's episode can still arrive. */
-async function settleEntry(tx, entry, { now, loadedEpisodeId }) {
-  const podcast = await getPodcast(tx, entry.podcastId);
-  if (!podcast) {
-    return true;
+export async function addPendingEntries(tx, { queue, exportedAt }, restoredAt) {
+  const entries = await readEntries(tx);
+  for (const item of queue) {
+    const podcast =
+      (await findPodcastByFeedKey(tx, item.feedKey)) ??
+      (await findOrCreatePodcast(tx, { feedUrl: item.feedUrl }));
+    entries.push({ item, podcastId: podcast.id, exportedAt, restoredAt });
   }
-  const episode = await findQueuedEpisode(tx, podcast, entry);
+  await saveEntries(tx, entries);
+}
+
+/** Returns `{isSettled, episodeId?}`; an entry that settles without an id is dropped. */
+async function resolveEntry(tx, entry, now) {
+  const podcast = await getPodcast(tx, entry.podcastId);
+  const episode = podcast && (await findQueuedEpisode(tx, podcast, entry.item));
   if (!episode) {
-    return (
-      podcast.lastRefreshedAt > entry.restoredAt ||
-      now - entry.restoredAt > PENDING_TIMEOUT_MS
-    );
+    return {
+      isSettled:
+        !podcast ||
+        podcast.lastRefreshedAt > entry.restoredAt ||
+        now - entry.restoredAt > PENDING_TIMEOUT_MS,
+    };
   }
   const wasPlayedSinceBackup =
     episode.played && episode.positionUpdatedAt > entry.exportedAt;
-  if (!wasPlayedSinceBackup && episode.id !== loadedEpisodeId) {
-    await insertRestoredQueueItem(tx, episode.id, entry.sortOrder);
-  }
-  return true;
+  return wasPlayedSinceBackup
+    ? { isSettled: true }
+    : { isSettled: true, episodeId: episode.id };
 }
 
-/** Queues the pending entries whose episodes are stored. Returns whether any was settled. */
-export async function settlePendingEntries(tx, options) {
-  const entries = await listPendingEntries(tx);
-  const remaining = [];
-  for (const entry of entries) {
-    if (!(await settleEntry(tx, entry, options))) {
-      remaining.push(entry);
-    }
-  }
-  if (remaining.length === entries.length) {
+/** Inserts `episodeId` before the first queued one of `laterEntries`, or else last. */
+function insertBefore(queue, episodeId, laterEntries) {
+  const next = laterEntries.find(entry => queue.includes(entry.episodeId));
+  const index = next ? queue.indexOf(next.episodeId) : queue.length;
+  return insertIds(queue, [episodeId], index);
+}
+
+/** Queues the pending entries whose episodes are stored. Returns whether any was queued. */
+export async function settlePendingEntries(tx, { now, loadedEpisodeId }) {
+  const entries = await readEntries(tx);
+  if (entries.length === 0) {
     return false;
   }
-  await savePendingEntries(tx, remaining);
-  return true;
+  const storedQueue = await listQueuedIds(tx);
+  let queue = storedQueue;
+  for (const [index, entry] of entries.entries()) {
+    if (!isPending(entry)) {
+      continue;
+    }
+    const { episodeId, isSettled } = await resolveEntry(tx, entry, now);
+    entries[index] = { ...entry, episodeId, isSettled };
+    if (
+      episodeId &&
+      episodeId !== loadedEpisodeId &&
+      !queue.includes(episodeId)
+    ) {
+      queue = insertBefore(queue, episodeId, entries.slice(index + 1));
+    }
+  }
+  await saveEntries(tx, entries);
+  if (queue !== storedQueue) {
+    await replaceQueue(tx, queue);
+  }
+  return queue !== storedQueue;
 }

@@ -1,21 +1,18 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { Mutex } from 'async-mutex';
 import pLimit from 'p-limit';
 import { listPodcastArtwork } from '../storage/podcastArtwork';
 import { updatePodcast } from '../storage/podcasts';
+import { createBackgroundTasks } from '../utils/createBackgroundTasks';
+import { hashText } from '../utils/keys';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { encodeUrl } from '../utils/urls';
-import { createBackgroundTasks } from './createBackgroundTasks';
 import { fetchFile } from './fetchFile';
 import { getImageExtension } from './fileTypes';
-import { subscribeToEvents } from './subscribeToEvents';
 
 const DIRECTORY = 'artwork';
 const MAX_CONCURRENT_REQUESTS = 2;
 export const MAX_ARTWORK_BYTES = 10 * 1000 * 1000;
 export const MAX_CACHE_BYTES = 250 * 1000 * 1000;
-
-const hashText = text => bytesToHex(sha256(utf8ToBytes(text)));
 
 /** Includes the URL, so that new artwork gets a path that no image cache has seen. */
 const getBasePath = ({ podcastId, artworkUrl }) =>

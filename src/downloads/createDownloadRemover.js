@@ -56,9 +56,16 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
     }
   }
 
+  /** Lets the next played mark delete a download whose episode is being replayed. */
+  const recordUnplayed = () =>
+    setWasUnplayed(database, { played: false, wasUnplayed: true });
+
   async function removeExpiredDownloads() {
     await removeRetainedFiles();
-    await setWasUnplayed(database, { played: false, wasUnplayed: true });
+    if (undoTimer !== null) {
+      return;
+    }
+    await recordUnplayed();
     if (!settings.get().autoDeletePlayed) {
       // Turning the setting on later must not delete what was played before.
       await setWasUnplayed(database, { played: true, wasUnplayed: false });
@@ -67,6 +74,7 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
     const episodeIds = selectExpiredDownloadIds(downloads).filter(
       episodeId => !isLoaded(episodeId),
     );
+    // Checked again, because an episode can be marked during the queries.
     if (episodeIds.length > 0 && undoTimer === null) {
       await removeDownloads(episodeIds);
     }
@@ -79,6 +87,8 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
     remove: episodeIds => mutex.runExclusive(() => removeDownloads(episodeIds)),
 
     removeExpired,
+
+    recordUnplayed,
 
     /** Suspends automatic removal for as long as a played mark can be undone. */
     waitForUndo() {

@@ -13,7 +13,7 @@ export const RETRY_DELAYS_MS = [2000, 6000, 18000];
  * starting a download while its row is being changed or deleted.
  */
 export function createDownloadScheduler(context, { mutex, tasks }) {
-  const { database, events, invalidateTags } = context;
+  const { database, events, network, invalidateTags } = context;
   const conditions = createDownloadConditions(context);
   const progress = createProgressReporter(context);
   const running = new Map();
@@ -76,7 +76,7 @@ export function createDownloadScheduler(context, { mutex, tasks }) {
       });
       events.emit('downloadFinished', { episodeId });
     } catch (error) {
-      if (signal.aborted) {
+      if (signal.aborted || !network.get().isConnected) {
         await saveDownload(episodeId, { state: 'queued' });
       } else {
         await saveFailure(download, error);

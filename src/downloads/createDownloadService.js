@@ -6,11 +6,11 @@ import {
   requestAutomaticDownloads,
   requestManualDownload,
 } from '../storage/downloads';
-import { createBackgroundTasks } from './createBackgroundTasks';
+import { createBackgroundTasks } from '../utils/createBackgroundTasks';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { createDownloadRemover } from './createDownloadRemover';
 import { createDownloadScheduler } from './createDownloadScheduler';
 import { reconcileEpisodeFiles } from './episodeFiles';
-import { subscribeToEvents } from './subscribeToEvents';
 
 export const INITIAL_DOWNLOADS_STATE = {
   progressById: {},
@@ -22,6 +22,7 @@ export function createDownloadService(context) {
   const { database, events, platform, sync, timedText, invalidateTags } =
     context;
   const mutex = new Mutex();
+  const candidatesMutex = new Mutex();
   const tasks = createBackgroundTasks(context.reportError);
   const scheduler = createDownloadScheduler(context, { mutex, tasks });
   const remover = createDownloadRemover(context, { mutex, tasks, scheduler });
@@ -48,15 +49,22 @@ export function createDownloadService(context) {
     applyRules();
   }
 
-  async function startAutomaticDownloads() {
-    if (await hasAutoDownloadCandidates(database)) {
+  const queueNewEpisodes = () =>
+    candidatesMutex.runExclusive(async () => {
+      if (!(await hasAutoDownloadCandidates(database))) {
+        return;
+      }
       // Another device may have played a new episode already.
       await sync.pull();
       await database.transaction(tx =>
         requestAutomaticDownloads(tx, platform.getTime()),
       );
       invalidateTags(['Episodes']);
-    }
+      applyRules();
+    });
+
+  async function startAutomaticDownloads() {
+    await queueNewEpisodes();
     applyRules();
   }
 
@@ -73,6 +81,8 @@ export function createDownloadService(context) {
     settingsChanged: applyRules,
     subscriptionsChanged: remover.removeExpired,
     playbackChanged: remover.removeExpired,
+    // Not only at the end: one slow feed can outlast a background refresh.
+    podcastRefreshed: () => tasks.add(queueNewEpisodes()),
     refreshFinished: () => tasks.add(startAutomaticDownloads()),
     downloadFinished({ episodeId }) {
       tasks.add(saveTimedText(episodeId));
@@ -87,8 +97,9 @@ export function createDownloadService(context) {
     positionsChanged({ source }) {
       if (source === 'user') {
         remover.waitForUndo();
-      }
-      if (source !== 'progress') {
+      } else if (source === 'progress') {
+        tasks.add(remover.recordUnplayed());
+      } else {
         remover.removeExpired();
       }
     },

@@ -1,4 +1,4 @@
-import { eq, max } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { createEpisodeKey } from '../utils/keys';
 import {
   episodes,
@@ -8,47 +8,51 @@ import {
   subscriptions,
 } from './schema';
 
-export async function readBackupRecords(tx) {
-  return {
-    subscriptions: await tx
-      .select({
-        feedKey: subscriptions.feedKey,
-        feedUrl: subscriptions.feedUrl,
-        subscribed: subscriptions.subscribed,
-        updatedAt: subscriptions.updatedAt,
-        title: podcasts.title,
-        preferences: {
-          autoDownload: podcasts.autoDownload,
-          downloadLimit: podcasts.downloadLimit,
-          autoQueue: podcasts.autoQueue,
-          speed: podcasts.speed,
-          skipIntroSec: podcasts.skipIntroSec,
-          skipOutroSec: podcasts.skipOutroSec,
-          isOldestFirst: podcasts.isOldestFirst,
-        },
-      })
-      .from(subscriptions)
-      .innerJoin(podcasts, eq(podcasts.id, subscriptions.podcastId)),
-    positions: await tx
-      .select({
-        episodeKey: positions.episodeKey,
-        positionSec: positions.positionSec,
-        played: positions.played,
-        updatedAt: positions.updatedAt,
-        listenedAt: positions.listenedAt,
-      })
-      .from(positions),
-    queue: await tx
-      .select({
-        episodeKey: episodes.episodeKey,
-        feedKey: podcasts.feedKey,
-        feedUrl: podcasts.feedUrl,
-      })
-      .from(queueItems)
-      .innerJoin(episodes, eq(episodes.id, queueItems.episodeId))
-      .innerJoin(podcasts, eq(podcasts.id, episodes.podcastId))
-      .orderBy(queueItems.sortOrder),
-  };
+export function listSubscriptionRecords(db) {
+  return db
+    .select({
+      feedKey: subscriptions.feedKey,
+      feedUrl: subscriptions.feedUrl,
+      subscribed: subscriptions.subscribed,
+      updatedAt: subscriptions.updatedAt,
+      title: podcasts.title,
+      preferences: {
+        autoDownload: podcasts.autoDownload,
+        downloadLimit: podcasts.downloadLimit,
+        autoQueue: podcasts.autoQueue,
+        speed: podcasts.speed,
+        skipIntroSec: podcasts.skipIntroSec,
+        skipOutroSec: podcasts.skipOutroSec,
+        isOldestFirst: podcasts.isOldestFirst,
+      },
+    })
+    .from(subscriptions)
+    .innerJoin(podcasts, eq(podcasts.id, subscriptions.podcastId));
+}
+
+export function listPositionRecords(db) {
+  return db
+    .select({
+      episodeKey: positions.episodeKey,
+      positionSec: positions.positionSec,
+      played: positions.played,
+      updatedAt: positions.updatedAt,
+      listenedAt: positions.listenedAt,
+    })
+    .from(positions);
+}
+
+export function listQueueRecords(db) {
+  return db
+    .select({
+      episodeKey: episodes.episodeKey,
+      feedKey: podcasts.feedKey,
+      feedUrl: podcasts.feedUrl,
+    })
+    .from(queueItems)
+    .innerJoin(episodes, eq(episodes.id, queueItems.episodeId))
+    .innerJoin(podcasts, eq(podcasts.id, episodes.podcastId))
+    .orderBy(queueItems.sortOrder);
 }
 
 export async function findPodcastByFeedKey(db, feedKey) {
@@ -79,20 +83,4 @@ export async function findQueuedEpisode(db, podcast, { episodeKey, feedKey }) {
   return candidates.find(
     ({ sourceId }) => createEpisodeKey(feedKey, sourceId) === episodeKey,
   );
-}
-
-export async function getLastSortOrder(db) {
-  const row = await db
-    .select({ sortOrder: max(queueItems.sortOrder) })
-    .from(queueItems)
-    .get();
-  return row.sortOrder ?? 0;
-}
-
-/** An episode that is already queued keeps its order. */
-export async function insertRestoredQueueItem(db, episodeId, sortOrder) {
-  await db
-    .insert(queueItems)
-    .values({ episodeId, sortOrder })
-    .onConflictDoNothing();
 }

@@ -66,9 +66,12 @@ export async function getDownload(db, episodeId) {
 
 /** Queues a download, or makes an existing one manual and resets its attempts. */
 export async function requestManualDownload(db, episodeId, requestedAt) {
+  const [{ played }] = await selectEpisodeSummaries(db).where(
+    eq(episodes.id, episodeId),
+  );
   await db
     .insert(downloads)
-    .values({ episodeId, state: 'queued', requestedAt })
+    .values({ episodeId, state: 'queued', wasUnplayed: !played, requestedAt })
     .onConflictDoUpdate({
       target: downloads.episodeId,
       set: {
