@@ -1,15 +1,11 @@
 import { shallowEqual, useSelector } from 'react-redux';
 
-const ACTIVE_STATUSES = ['loading', 'buffering', 'playing'];
-
 /** Returns the player's status for this episode, or 'idle' when another is loaded. */
 export function useEpisodeStatus(episodeId) {
   return useSelector(({ playback }) =>
     playback.episodeId === episodeId ? playback.status : 'idle',
   );
 }
-
-export const isActiveStatus = status => ACTIVE_STATUSES.includes(status);
 
 /** Returns the live position of the loaded episode, and the stored one of any other. */
 export function useEpisodeProgress(episode) {

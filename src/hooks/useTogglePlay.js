@@ -1,4 +1,5 @@
-import { isActiveStatus, useEpisodeStatus } from './useEpisodeProgress';
+import { isPlayingStatus } from '../playback/createPlaybackState';
+import { useEpisodeStatus } from './useEpisodeProgress';
 import { useRunAction } from './useRunAction';
 import { useServices } from './useServices';
 
@@ -6,7 +7,7 @@ export function useTogglePlay(episodeId) {
   const { playback } = useServices();
   const runAction = useRunAction();
   const status = useEpisodeStatus(episodeId);
-  const isActive = isActiveStatus(status);
+  const isActive = isPlayingStatus(status);
   return {
     isActive,
     isWaiting: isActive && status !== 'playing',
