@@ -1,4 +1,5 @@
 import { AppRegistry } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from './App';
 import { name as appName } from './app.json';
 import { createServices } from './src/createServices';
@@ -13,7 +14,11 @@ services.start().catch(services.reportError);
 registerBackgroundRefresh(services);
 
 function Root() {
-  return <App services={services} />;
+  return (
+    <SafeAreaProvider>
+      <App services={services} />
+    </SafeAreaProvider>
+  );
 }
 
 AppRegistry.registerComponent(appName, () => Root);
