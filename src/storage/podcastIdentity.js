@@ -5,6 +5,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { createEpisodeKey } from '../utils/keys';
 import { selectInChunks, writeInChunks } from './batches';
+import { pairEpisodes } from './pairEpisodes';
 import { copyPositions } from './positions';
 import {
   downloads,
@@ -23,7 +24,12 @@ const EPISODE_IDENTITY = {
 
 const listEpisodeIdentities = (db, podcastId) =>
   db
-    .select(EPISODE_IDENTITY)
+    .select({
+      ...EPISODE_IDENTITY,
+      audioUrl: episodes.audioUrl,
+      title: episodes.title,
+      publishedAt: episodes.publishedAt,
+    })
     .from(episodes)
     .where(eq(episodes.podcastId, podcastId));
 
@@ -122,15 +128,12 @@ async function mergeEpisodes(tx, episode, duplicate) {
 
 /** Deletes the podcast `duplicateId`, and gives its keys and episodes to `podcast`. */
 export async function mergePodcasts(tx, podcast, duplicateId) {
-  const ownEpisodes = await listEpisodeIdentities(tx, podcast.id);
-  const episodesBySourceId = new Map(
-    ownEpisodes.map(episode => [episode.sourceId, episode]),
+  const pairs = pairEpisodes(
+    await listEpisodeIdentities(tx, podcast.id),
+    await listEpisodeIdentities(tx, duplicateId),
   );
-  for (const duplicate of await listEpisodeIdentities(tx, duplicateId)) {
-    const episode = episodesBySourceId.get(duplicate.sourceId);
-    if (episode) {
-      await mergeEpisodes(tx, episode, duplicate);
-    }
+  for (const [episode, duplicate] of pairs) {
+    await mergeEpisodes(tx, episode, duplicate);
   }
   for (const table of [episodes, subscriptions]) {
     await tx
