@@ -1,5 +1,10 @@
 const DEFAULT_STALL_TIMEOUT_MS = 30000;
 
+const createStallError = timeoutMs =>
+  Object.assign(new Error(`No data for ${timeoutMs} ms`), {
+    code: 'ETIMEDOUT',
+  });
+
 /** `openWriter(path)` resolves to `{write(bytes), close()}`. */
 export function createDownloader({ fetchResource, openWriter }) {
   let stallTimeoutMs = DEFAULT_STALL_TIMEOUT_MS;
@@ -30,7 +35,7 @@ export function createDownloader({ fetchResource, openWriter }) {
     function restartStallTimer() {
       clearTimeout(stallTimer);
       stallTimer = setTimeout(
-        () => controller.abort(new Error(`No data for ${stallTimeoutMs} ms`)),
+        () => controller.abort(createStallError(stallTimeoutMs)),
         stallTimeoutMs,
       );
     }

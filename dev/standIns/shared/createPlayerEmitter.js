@@ -20,7 +20,7 @@ export function createPlayerEmitter() {
 
     subscribe(listener) {
       const unsubscribe = emitter.subscribe(listener);
-      heldEvents.splice(0).forEach(listener);
+      heldEvents.splice(0).forEach(emitter.emit);
       return unsubscribe;
     },
 

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from 'react-native-safe-area-context';
+import { App } from '../../App';
+
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+/** Supplies a phone's safe area, where the browser would report none. */
+export function PhoneScreen({ services }) {
+  const [frame, setFrame] = useState(null);
+  const updateFrame = ({ nativeEvent: { layout } }) =>
+    setFrame({ x: 0, y: 0, width: layout.width, height: layout.height });
+
+  return (
+    <View style={styles.screen} onLayout={updateFrame}>
+      {frame && (
+        <SafeAreaFrameContext value={frame}>
+          <SafeAreaInsetsContext value={INSETS}>
+            <App services={services} />
+          </SafeAreaInsetsContext>
+        </SafeAreaFrameContext>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Unlike `hidden`, `clip` cannot be scrolled by focusing an off-screen sheet.
+  screen: { height: '100%', overflow: 'clip', userSelect: 'none' },
+});

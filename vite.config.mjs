@@ -1,0 +1,58 @@
+import { fileURLToPath } from 'node:url';
+import { transformAsync } from '@babel/core';
+import { defineConfig } from 'vite';
+import { rnw } from 'vite-plugin-rnw';
+import { PREVIEW_PORT, PUBLISHER_URL } from './dev/addresses.js';
+import { createProxy } from './dev/proxy/createProxy.js';
+
+const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
+
+const WORKLET_CODE =
+  /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)/;
+
+/** Reanimated needs its Babel plugin to find each worklet's dependencies. */
+const workletsPlugin = {
+  name: 'worklets',
+  transform: {
+    filter: { id: /\.jsx?$/, code: WORKLET_CODE },
+    handler: (code, filename) =>
+      transformAsync(code, {
+        filename,
+        babelrc: false,
+        configFile: false,
+        sourceMaps: true,
+        parserOpts: { plugins: ['jsx'] },
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
+      }),
+  },
+};
+
+/** vite-plugin-rnw defines `global` as `window`, which a Worker does not have. */
+const globalPlugin = {
+  name: 'global',
+  config: () => ({ define: { global: 'globalThis' } }),
+};
+
+const proxyPlugin = {
+  name: 'publisher-proxy',
+  configureServer(server) {
+    const proxy = createProxy({ allowedOrigins: [PUBLISHER_URL] });
+    server.middlewares.use('/proxy', proxy);
+  },
+};
+
+export default defineConfig({
+  root: resolvePath('dev/preview'),
+  cacheDir: resolvePath('node_modules/.vite'),
+  clearScreen: false,
+  plugins: [rnw(), globalPlugin, workletsPlugin, proxyPlugin],
+  optimizeDeps: {
+    exclude: ['@sqlite.org/sqlite-wasm'],
+    // Dependency pre-bundling does not run the plugins above.
+    rolldownOptions: { plugins: [workletsPlugin] },
+  },
+  worker: { format: 'es' },
+  server: { host: '127.0.0.1', port: PREVIEW_PORT, strictPort: true },
+});
