@@ -8,7 +8,7 @@ const LAST_EPISODE_KEY = 'lastEpisodeId';
 
 /** The loaded episode: opening and closing it, and following its position. */
 export function createEpisodeSession(context) {
-  const { platform, database, settings, network, reportError } = context;
+  const { platform, database, settings, network, queue, reportError } = context;
   const { state, recorder, loader } = context;
   const { player } = platform;
 
@@ -95,6 +95,9 @@ export function createEpisodeSession(context) {
     recordPosition,
     readProgress,
     saveProgress,
+
+    removeFromQueue: () =>
+      queue.remove(state.get().episodeId).catch(reportError),
 
     /** Shows the last episode as paused. Its audio loads only on Play. */
     async restore() {

@@ -9,7 +9,7 @@ import { getStartPosition, isInPlayedRange } from './playbackRules';
  * pull never delays a pause, and only the latest request starts.
  */
 export function createEpisodeStarter(context) {
-  const { platform, database, network, sync, queue, reportError } = context;
+  const { platform, database, network, sync, reportError } = context;
   const { state, session, loader, jumpUndo, runExclusive } = context;
   const { player } = platform;
   let latestRequest = null;
@@ -65,9 +65,6 @@ export function createEpisodeStarter(context) {
     const positionSec = startSec ?? getResumePosition(episode);
     jumpUndo.recordJump(state.get().positionSec, positionSec);
     await playFrom(positionSec);
-    if (state.isPlaying()) {
-      await queue.remove(episode.id).catch(reportError);
-    }
   }
 
   async function startAfterPull(startRequest) {

@@ -45,7 +45,7 @@ export function createPlaybackService(context) {
 
   async function runStartCommand(command) {
     await mutex.runExclusive(command);
-    await starter.waitUntilStarted();
+    await playback.waitUntilIdle();
   }
 
   /** Drops the command if playback has moved to another episode before its turn. */

@@ -10,13 +10,23 @@ export function createPlayerEventHandlers(context) {
   const { sleepTimer, jumpUndo } = context;
   const { player } = context.platform;
 
+  /** An episode leaves the queue only once it is heard, so one that fails to load stays. */
+  async function handlePlaying() {
+    const track = loader.getTrack();
+    state.update({ status: 'playing' });
+    if (!track.hasStarted) {
+      track.hasStarted = true;
+      await session.removeFromQueue();
+    }
+  }
+
   async function handleState({ state: playerState }) {
     // A start is waiting for its pull, so the event belongs to an earlier command.
     if (state.get().status === 'loading') {
       return;
     }
     if (playerState === 'playing') {
-      state.update({ status: 'playing' });
+      await handlePlaying();
     } else if (playerState === 'paused') {
       await session.saveProgress();
       state.update({ status: 'paused' });
@@ -31,7 +41,7 @@ export function createPlayerEventHandlers(context) {
   async function detectPlaying() {
     const { positionSec } = await player.getProgress();
     if (positionSec - state.get().positionSec >= PLAYING_EVIDENCE_SEC) {
-      state.update({ status: 'playing' });
+      await handlePlaying();
     }
   }
 

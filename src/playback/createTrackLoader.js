@@ -7,8 +7,9 @@ const WORKING_SOURCE_SEC = 3;
 export function createTrackLoader(context) {
   const { player, files } = context.platform;
   const failedUrls = new Set();
-  /** {source, startSec, measuredDurationSec}; null while the player's events mean nothing. */
+  /** Null while the player's events do not describe the loaded episode. */
   let track = null;
+  let latestTrack = null;
 
   function loadSource({ url, headers }, episode, { startSec, rate }) {
     return player.load({
@@ -28,18 +29,23 @@ export function createTrackLoader(context) {
   return {
     getTrack: () => track,
 
+    /** Unlike `getTrack`, includes a track whose load has not resolved yet. */
+    getLatestTrack: () => latestTrack,
+
     /** Loads the episode paused. Resolves to false when no source is left to try. */
     async load(episode, options) {
       track = null;
       const sources = await getAudioSources(context, episode);
       for (const source of sources.filter(({ url }) => !failedUrls.has(url))) {
+        latestTrack = {
+          source,
+          startSec: options.startSec,
+          measuredDurationSec: 0,
+          hasStarted: false,
+        };
         try {
           await loadSource(source, episode, options);
-          track = {
-            source,
-            startSec: options.startSec,
-            measuredDurationSec: 0,
-          };
+          track = latestTrack;
           return true;
         } catch {
           failedUrls.add(source.url);

@@ -35,6 +35,7 @@ export function createTransport(context) {
     });
     await loader.release();
     await recorder.save('pause');
+    await session.removeFromQueue();
     if (state.isPlaying() && !isSleepTime) {
       await starter.advance();
     } else {

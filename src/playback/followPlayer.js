@@ -11,7 +11,9 @@ export function followPlayer(context) {
 
   /** Drops the event if another track is loaded by the time that its turn comes. */
   function handleTrackEvent(event) {
-    const track = loader.getTrack();
+    // A source can fail before its load has resolved.
+    const track =
+      event.type === 'error' ? loader.getLatestTrack() : loader.getTrack();
     runExclusive(async () => {
       if (track && track === loader.getTrack()) {
         await handlers[event.type](event);

@@ -2,7 +2,7 @@ import { AppError } from '../utils/errors';
 
 export const PLAYBACK_MESSAGES = {
   offline: 'Not downloaded and no connection.',
-  unplayable: 'Couldn’t play this episode.',
+  unplayable: "Couldn't play this episode.",
   stalled: 'The audio stopped loading.',
   endedEarly: 'The audio stopped before the end.',
   episodeMissing: 'This episode is no longer available.',
