@@ -1,33 +1,15 @@
 import { fileURLToPath } from 'node:url';
-import { transformAsync } from '@babel/core';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { PREVIEW_PORT, PUBLISHER_URL } from './dev/addresses.js';
+import { createWorkletsPlugin } from './dev/preview/workletsPlugin.mjs';
 import { createProxy } from './dev/proxy/createProxy.js';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
-const WORKLET_CODE =
-  /['"]worklet['"]|react-native-(reanimated|worklets|gesture-handler)/;
-
-/** Reanimated needs its Babel plugin to find each worklet's dependencies. */
-const workletsPlugin = {
-  name: 'worklets',
-  transform: {
-    filter: { id: /\.jsx?$/, code: WORKLET_CODE },
-    handler: (code, filename) =>
-      transformAsync(code, {
-        filename,
-        babelrc: false,
-        configFile: false,
-        sourceMaps: true,
-        parserOpts: { plugins: ['jsx'] },
-        plugins: [
-          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
-        ],
-      }),
-  },
-};
+const workletsPlugin = createWorkletsPlugin(
+  resolvePath('node_modules/.cache/worklets'),
+);
 
 /** vite-plugin-rnw defines `global` as `window`, which a Worker does not have. */
 const globalPlugin = {
@@ -53,6 +35,8 @@ export default defineConfig({
     // Dependency pre-bundling does not run the plugins above.
     rolldownOptions: { plugins: [workletsPlugin] },
   },
+  // Only the end-to-end tests use a build, and they need readable stack traces.
+  build: { minify: false, reportCompressedSize: false },
   worker: { format: 'es' },
   server: { host: '127.0.0.1', port: PREVIEW_PORT, strictPort: true },
 });

@@ -8,7 +8,6 @@ export { expect };
 export const test = base.extend({
   // The server's directory holds feed URLs, so a worker's publishers share one port.
   publisherPort: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires the pattern.
     async ({}, provide) => provide(await findFreePort()),
     { scope: 'worker' },
   ],

@@ -7,6 +7,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const ARGUMENTS = [
   '--autoplay-policy=no-user-gesture-required',
   '--disable-background-networking',
+  // Software compositing costs far less CPU time than an emulated GPU.
+  '--disable-gpu',
   '--no-proxy-server',
   // The rule also covers IP addresses, so nothing but loopback is reachable.
   '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',

@@ -27,7 +27,7 @@ export async function startServer(publisherUrl) {
   const samplePath = join(directory, 'shows.jsonl');
   writeDirectoryFile(samplePath, publisherUrl);
 
-  const child = spawn(PYTHON_PATH, [join(__dirname, 'run_server.py')], {
+  const child = spawn(PYTHON_PATH, ['-m', 'dev.run_temporary_server'], {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...process.env,

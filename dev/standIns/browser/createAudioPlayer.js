@@ -23,7 +23,7 @@ export function createAudioPlayer({ network, getRequestUrl, fetchResource }) {
   // Reported while the element has no media: during loading and after an error.
   let detachedProgress = { positionSec: 0, durationSec: 0, bufferedSec: 0 };
 
-  const hasMedia = () => !['idle', 'loading'].includes(emitter.getState());
+  const hasMedia = () => Boolean(track) && emitter.getState() !== 'loading';
   const isStreamOffline = () =>
     Boolean(track) && isRemoteUrl(track.url) && !network.isConnected();
 
@@ -46,8 +46,8 @@ export function createAudioPlayer({ network, getRequestUrl, fetchResource }) {
   function fail(message) {
     detachMedia(getProgress());
     track = null;
-    emitter.setState('idle');
     emitter.emit({ type: 'error', message });
+    emitter.setState('idle');
   }
 
   /** An audio element cannot send headers, so such audio is fetched first. */

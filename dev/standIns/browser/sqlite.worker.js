@@ -3,7 +3,10 @@ import initializeSqlite from '@sqlite.org/sqlite-wasm';
 async function openDatabase() {
   const sqlite = await initializeSqlite();
   const pool = await sqlite.installOpfsSAHPoolVfs({ directory: 'database' });
-  return new pool.OpfsSAHPoolDb('/milepost.db');
+  const database = new pool.OpfsSAHPoolDb('/milepost.db');
+  // OPFS has no shared memory, so WAL mode needs an exclusive lock.
+  database.exec('PRAGMA locking_mode = EXCLUSIVE');
+  return database;
 }
 
 const opening = openDatabase();
