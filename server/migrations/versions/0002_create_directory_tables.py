@@ -26,7 +26,7 @@ def upgrade() -> None:
         sa.Column("title_key", sa.Text(collation="C"), nullable=False),
         sa.Column("terms", TSVECTOR(), nullable=False),
     )
-    op.create_index("ix_directory_podcasts_title_key", "directory_podcasts", ["title_key", "rank"])
+    op.create_index("ix_directory_podcasts_title_key", "directory_podcasts", ["title_key"])
     for number, condition in enumerate(RANK_TIERS, start=1):
         op.create_index(
             f"ix_directory_podcasts_tier_{number}",

@@ -13,7 +13,7 @@ from milepost.extensions import db
 from milepost.podcast_directory.entries import DirectoryEntry, DirectoryFileError
 from milepost.podcast_directory.json_lines import read_json_lines
 from milepost.podcast_directory.podcast_index import read_podcast_index
-from milepost.podcast_directory.tables import podcasts, prefixes
+from milepost.podcast_directory.tables import MAX_POPULAR_RANK, podcasts, prefixes
 from milepost.podcast_directory.tokenizer import (
     CATEGORY_MARKER,
     build_category_term,
@@ -30,7 +30,6 @@ STAGING_SCHEMA = "directory_staging"
 TABLES = (podcasts, prefixes)
 PROGRESS_INTERVAL_ROWS = 100_000
 COMMON_PREFIX_MATCH_COUNT = 500
-POPULAR_RANK = 60_000
 
 DELETE_REPEATED_FEEDS = f"""
     DELETE FROM {STAGING_SCHEMA}.{podcasts.name} AS podcast
@@ -55,7 +54,7 @@ INSERT_PREFIXES = f"""
     GROUP BY 1
     HAVING bool_or(prefix_length = length(term))
         OR sum(podcast_count) >= {COMMON_PREFIX_MATCH_COUNT}
-        OR min(best_rank) <= {POPULAR_RANK}
+        OR min(best_rank) <= {MAX_POPULAR_RANK}
 """
 
 

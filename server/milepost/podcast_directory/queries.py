@@ -1,4 +1,8 @@
-"""The SQL statements of a search."""
+"""The SQL statements of a search.
+
+Rows are stored in rank order, and both a bitmap scan and a B-tree scan of one key return them in
+storage order. An inner LIMIT therefore keeps the best ranks without reading every match.
+"""
 
 from collections.abc import Collection
 from typing import NamedTuple
@@ -6,8 +10,9 @@ from typing import NamedTuple
 from sqlalchemy import Connection, text
 
 from milepost.podcast_directory.tables import podcasts, prefixes
+from milepost.podcast_directory.text_query import TextQuery
 
-SELECT_PODCASTS = f"SELECT feed_url, title, author, artwork_url FROM {podcasts.name}"
+RESULT_COLUMNS = "feed_url, title, author, artwork_url"
 
 
 class SearchResult(NamedTuple):
@@ -15,13 +20,6 @@ class SearchResult(NamedTuple):
     title: str
     author: str
     artwork_url: str | None
-
-
-class TextQuery(NamedTuple):
-    """Two tsquery literals: `indexed` selects candidates, and `complete` filters them."""
-
-    indexed: str
-    complete: str
 
 
 def configure_planner(connection: Connection) -> None:
@@ -40,7 +38,13 @@ def configure_planner(connection: Connection) -> None:
 def select_by_title_keys(
     connection: Connection, title_keys: list[str], limit: int
 ) -> list[SearchResult]:
-    statement = text(f"{SELECT_PODCASTS} WHERE title_key = ANY(:keys) ORDER BY rank LIMIT :limit")
+    statement = text(f"""
+        SELECT {RESULT_COLUMNS}
+        FROM unnest(CAST(:keys AS text[])) AS key, LATERAL (
+            SELECT * FROM {podcasts.name} WHERE title_key = key LIMIT :limit
+        ) AS podcast
+        ORDER BY rank LIMIT :limit
+    """)
     rows = connection.execute(statement, {"keys": title_keys, "limit": limit})
     return [SearchResult(*row) for row in rows]
 
@@ -50,11 +54,14 @@ def select_in_tier(
 ) -> list[SearchResult]:
     # ts_match_vq is the function behind @@. Unlike the operator, it never uses the index.
     statement = text(f"""
-        {SELECT_PODCASTS}
-        WHERE {tier_condition}
-            AND terms @@ CAST(:indexed AS tsquery)
-            AND ts_match_vq(terms, CAST(:complete AS tsquery))
-        ORDER BY rank LIMIT :limit
+        SELECT {RESULT_COLUMNS} FROM (
+            SELECT * FROM {podcasts.name}
+            WHERE {tier_condition}
+                AND terms @@ CAST(:indexed AS tsquery)
+                AND ts_match_vq(terms, CAST(:complete AS tsquery))
+            LIMIT :limit
+        ) AS podcast
+        ORDER BY rank
     """)
     rows = connection.execute(statement, {**query._asdict(), "limit": limit})
     return [SearchResult(*row) for row in rows]

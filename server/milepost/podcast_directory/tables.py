@@ -7,14 +7,12 @@ from milepost.extensions import db
 
 # Each tier has a partial index. A search reads the tiers in order and stops when it has enough
 # rows, so a common word never visits the matches among millions of unpopular shows.
-RANK_TIERS = (
-    "rank <= 5000",
-    "rank > 5000 AND rank <= 60000",
-    "rank > 60000 AND rank <= 500000",
-    "rank > 500000",
-)
+MAX_POPULAR_RANK = 60_000
+POPULAR_TIERS = ("rank <= 5000", f"rank > 5000 AND rank <= {MAX_POPULAR_RANK}")
+LONG_TAIL_TIERS = (f"rank > {MAX_POPULAR_RANK} AND rank <= 500000", "rank > 500000")
 
-# rank has no index: the planner would scan it for ORDER BY rank instead of using a tier's index.
+# Search relies on the rows being stored in rank order, so never update or cluster this table.
+# rank is in no index, because the planner would scan that index instead of a tier's.
 podcasts = Table(
     "directory_podcasts",
     db.metadata,
@@ -25,7 +23,7 @@ podcasts = Table(
     Column("artwork_url", Text),
     Column("title_key", Text(collation="C"), nullable=False),
     Column("terms", TSVECTOR, nullable=False),
-    Index("ix_directory_podcasts_title_key", "title_key", "rank"),
+    Index("ix_directory_podcasts_title_key", "title_key"),
     *(
         Index(
             f"ix_directory_podcasts_tier_{number}",
@@ -33,7 +31,7 @@ podcasts = Table(
             postgresql_using="gin",
             postgresql_where=text(condition),
         )
-        for number, condition in enumerate(RANK_TIERS, start=1)
+        for number, condition in enumerate(POPULAR_TIERS + LONG_TAIL_TIERS, start=1)
     ),
 )
 

@@ -38,3 +38,10 @@ def test_matches_on_both_sides_of_a_tier_boundary_are_returned(import_records, s
     import_records(*["Unrelated"] * 4999, "Zebra One", "Zebra Two")
 
     assert search_titles("zebra") == ["Zebra One", "Zebra Two"]
+
+
+def test_matches_on_many_table_pages_give_the_twenty_most_popular(import_records, search_titles):
+    titles = [f"News {number} {'x' * (number * 37 % 400)}".strip() for number in range(500)]
+    import_records(*titles)
+
+    assert search_titles("news") == titles[:20]
