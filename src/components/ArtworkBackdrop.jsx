@@ -1,15 +1,11 @@
-import { useId } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useArtworkUri } from '../hooks/useArtworkUri';
-import { useColors } from '../theme/ThemeContext';
 import { getPlaceholderColor } from './Artwork';
+import { BackgroundFade } from './BackgroundFade';
 
 /** Blurred artwork that fades into the background. `intensity` is its opacity at the top. */
 export function ArtworkBackdrop({ source, intensity, style }) {
-  const { background } = useColors();
   const uri = useArtworkUri(source);
-  const gradientId = useId();
   const backgroundColor = getPlaceholderColor(
     source.podcastTitle ?? source.title,
   );
@@ -25,19 +21,7 @@ export function ArtworkBackdrop({ source, intensity, style }) {
           />
         )}
       </View>
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop
-              offset="0"
-              stopColor={background}
-              stopOpacity={1 - intensity}
-            />
-            <Stop offset="0.95" stopColor={background} stopOpacity={1} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
+      <BackgroundFade topOpacity={1 - intensity} opaqueOffset={0.95} />
     </View>
   );
 }

@@ -82,7 +82,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     gap: 10,
     paddingLeft: 14,
-    paddingRight: spacing.xxs,
+    paddingRight: spacing.xs,
     borderRadius: radii.input,
     borderWidth: 1,
     borderColor: colors.track,

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { BackgroundFade } from '../components/BackgroundFade';
 import { Capsule } from '../components/Capsule';
 import { Icon } from '../components/Icon';
 import { ScalePressable } from '../components/ScalePressable';
@@ -49,9 +50,10 @@ export function TabBar({ tabs, state, navigation }) {
     <View
       style={[
         styles.bars,
-        { left: barInset, right: barInset, bottom: tabBarBottom },
+        { paddingHorizontal: barInset, paddingBottom: tabBarBottom },
       ]}
     >
+      <BackgroundFade topOpacity={0} opaqueOffset={0.35} />
       <MiniPlayer />
       <Capsule role="tablist" height={sizes.tabBar} style={styles.tabs}>
         {state.routes.map((route, index) => (
@@ -68,7 +70,7 @@ export function TabBar({ tabs, state, navigation }) {
 }
 
 const styles = StyleSheet.create({
-  bars: { position: 'absolute', gap: spacing.xs },
+  bars: { position: 'absolute', left: 0, right: 0, bottom: 0, gap: spacing.xs },
   tabs: { paddingHorizontal: spacing.xs },
   tab: {
     flex: 1,

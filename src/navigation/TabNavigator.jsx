@@ -9,6 +9,7 @@ import { PrivacyScreen } from '../screens/account/PrivacyScreen';
 import { DownloadsScreen } from '../screens/downloads/DownloadsScreen';
 import { EpisodeScreen } from '../screens/episode/EpisodeScreen';
 import { ImportScreen } from '../screens/import/ImportScreen';
+import { HistoryScreen } from '../screens/library/HistoryScreen';
 import { LibraryScreen } from '../screens/library/LibraryScreen';
 import { LibrarySearchScreen } from '../screens/library/LibrarySearchScreen';
 import { FeedAddressScreen } from '../screens/podcast/FeedAddressScreen';
@@ -33,6 +34,7 @@ const DETAIL_SCREENS = {
   Account: AccountScreen,
   Episode: EpisodeScreen,
   FeedAddress: FeedAddressScreen,
+  History: HistoryScreen,
   Import: ImportScreen,
   LibrarySearch: LibrarySearchScreen,
   Podcast: PodcastScreen,

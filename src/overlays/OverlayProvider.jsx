@@ -2,6 +2,7 @@ import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { OverlaysContext } from '../hooks/useOverlays';
 import { useServices } from '../hooks/useServices';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { Dialog } from './Dialog';
 import { PlayerOverlay } from './player/PlayerOverlay';
 import { Sheet } from './Sheet';
@@ -55,10 +56,7 @@ export function OverlayProvider({ children }) {
     };
   }, []);
 
-  useEffect(() => {
-    events.on('notice', showToast);
-    return () => events.off('notice', showToast);
-  }, [events]);
+  useEffect(() => subscribeToEvents(events, { notice: showToast }), [events]);
 
   const isModal = sheet !== null || dialog !== null;
   return (

@@ -3,6 +3,7 @@ import BottomSheet, {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useCallback } from 'react';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
 import { useLayout } from '../hooks/useLayout';
@@ -49,7 +50,7 @@ export function Sheet({ ref, onClosed, children }) {
           paddingBottom: Math.max(insets.bottom, spacing.md),
         }}
       >
-        {children}
+        <View role="dialog">{children}</View>
       </BottomSheetScrollView>
     </BottomSheet>
   );

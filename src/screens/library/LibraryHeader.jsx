@@ -1,4 +1,6 @@
+import { useNavigation } from '@react-navigation/native';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
+import History from 'lucide-react-native/icons/history';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -24,7 +26,7 @@ const SORT_OPTIONS = [
   { value: 'unplayed', label: 'Most unplayed' },
 ];
 
-function SortSheet({ onRefresh }) {
+function OptionsSheet({ onRefresh, onOpenHistory }) {
   const [settings, updateSettings] = useSettings();
   return (
     <>
@@ -35,19 +37,25 @@ function SortSheet({ onRefresh }) {
         onChange={librarySort => updateSettings({ librarySort })}
       />
       <Divider style={styles.divider} />
+      <SheetRow
+        icon={History}
+        label="Listening history"
+        onPress={onOpenHistory}
+      />
       <SheetRow icon={RefreshCw} label="Refresh all" onPress={onRefresh} />
     </>
   );
 }
 
 export function LibraryHeader({ listName, onSelectList, onRefresh }) {
+  const navigation = useNavigation();
   const { openSheet } = useOverlays();
+  const openHistory = () => navigation.navigate('History');
   const { data: newCount } = useNewEpisodeCountQuery(MAX_BADGE_COUNT + 1);
   const labels = {
     podcasts: 'Podcasts',
     new: joinDetails('New', newCount > 0 && formatBadgeCount(newCount)),
     inProgress: 'In progress',
-    history: 'History',
   };
   return (
     <View style={styles.header}>
@@ -70,12 +78,26 @@ export function LibraryHeader({ listName, onSelectList, onRefresh }) {
             />
           ))}
         </ScrollView>
-        {listName === 'podcasts' && (
+        {listName === 'podcasts' ? (
           <IconButton
             icon={ArrowUpDown}
             iconSize={20}
-            label="Sort and refresh"
-            onPress={() => openSheet(<SortSheet onRefresh={onRefresh} />)}
+            label="Library options"
+            onPress={() =>
+              openSheet(
+                <OptionsSheet
+                  onRefresh={onRefresh}
+                  onOpenHistory={openHistory}
+                />,
+              )
+            }
+          />
+        ) : (
+          <IconButton
+            icon={History}
+            iconSize={20}
+            label="Listening history"
+            onPress={openHistory}
           />
         )}
       </View>

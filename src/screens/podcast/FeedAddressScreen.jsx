@@ -74,8 +74,8 @@ function CredentialsForm({ podcast }) {
           Private feed
         </Text>
         <Text variant="caption" color="textSecondary">
-          {podcast.hasCredentials && 'A password is saved. '}
-          It stays on this device and goes only to this feed's host.
+          {podcast.hasCredentials && 'Saved. '}
+          The password stays on this device and goes only to this feed's host.
         </Text>
       </View>
       <TextField

@@ -1,0 +1,162 @@
+import { expect, test } from './support/fixtures';
+import { getButton } from './support/account';
+import {
+  getRow,
+  openPodcast,
+  runEpisodeAction,
+  runPodcastAction,
+} from './support/screens';
+
+const NEWEST_TITLE = 'The night the harbour froze';
+
+const getEpisodeRows = page =>
+  page.getByRole('button', { name: /^Actions for / });
+
+const getSharedLinks = device =>
+  device.evaluate(({ platform }) => platform.share.sharedLinks);
+
+async function scrollUntilVisible(page, locator) {
+  await page.mouse.move(195, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await expect(locator).toBeAttached({ timeout: 500 });
+  }).toPass();
+}
+
+test.describe('a subscribed podcast', () => {
+  test.beforeEach(async ({ device, page }) => {
+    await device.subscribe('long-ago-today');
+    await openPodcast(page, 'Long Ago Today');
+  });
+
+  test('is searchable by episode title', async ({ page }) => {
+    await getButton(page, 'Search episodes').click();
+    await page.getByRole('searchbox').fill('ferry');
+
+    await expect(getEpisodeRows(page)).toHaveAccessibleName(/The last ferry/);
+  });
+
+  test('can list its oldest episode first', async ({ page }) => {
+    await page.getByRole('button', { name: /^Order and filter/ }).click();
+    await page.getByRole('radio', { name: 'Oldest first' }).click();
+
+    await expect(
+      getRow(page, 'The first streetlight in town'),
+    ).toBeInViewport();
+  });
+
+  test('shares its web page', async ({ device, page }) => {
+    await runPodcastAction(page, 'Share');
+
+    await expect
+      .poll(() => getSharedLinks(device))
+      .toMatchObject([{ title: 'Long Ago Today' }]);
+  });
+
+  test("shares an episode's web page", async ({ device, page }) => {
+    await runEpisodeAction(page, NEWEST_TITLE, 'Share');
+
+    await expect
+      .poll(() => getSharedLinks(device))
+      .toMatchObject([{ title: `${NEWEST_TITLE} · Long Ago Today` }]);
+  });
+
+  test('shows the cause of a failed refresh and keeps its episodes', async ({
+    page,
+    publisher,
+  }) => {
+    publisher.setFaults('long-ago-today', ['feedHtmlPage']);
+
+    await runPodcastAction(page, 'Refresh');
+
+    await expect(page.getByRole('alert')).toContainText(
+      /Couldn't update this podcast\..*Last updated: Today/,
+    );
+    await expect(getRow(page, NEWEST_TITLE)).toBeVisible();
+  });
+
+  test('keeps its played marks when a dead feed URL is replaced', async ({
+    page,
+    publisher,
+  }) => {
+    await runEpisodeAction(page, NEWEST_TITLE, 'Mark played');
+    publisher.setFaults('long-ago-today', ['oldFeedUrlGone']);
+    await runPodcastAction(page, 'Refresh');
+
+    await getButton(page, 'Change feed URL').click();
+    await page
+      .getByRole('textbox', { name: 'Feed URL' })
+      .fill(publisher.getShow('long-ago-today').movedFeedUrl);
+    await getButton(page, 'Change feed URL').click();
+
+    await expect(getRow(page, NEWEST_TITLE)).toHaveAccessibleName(/Played/);
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+});
+
+test('a feed link from another app opens its podcast', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const { feedUrl } = publisher.getShow('long-ago-today');
+
+  await device.openLink(`feed:${feedUrl}`);
+
+  await expect(getRow(page, NEWEST_TITLE)).toBeVisible();
+});
+
+test('a private feed loads once its password is entered', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const { feedUrl, episodes } = publisher.getShow('back-room');
+  await device.openLink(feedUrl);
+
+  await getButton(page, 'Enter password').click();
+  await page.getByLabel('User name').fill('supporter');
+  await page.getByLabel('Password', { exact: true }).fill('harbour-lights');
+  await getButton(page, 'Save password').click();
+
+  await expect(getRow(page, episodes[0].title)).toBeVisible();
+});
+
+test('a paged feed loads its older page on request', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const { feedUrl, episodes } = publisher.getShow('field-notes');
+  await device.openLink(feedUrl);
+
+  await getButton(page, 'Load older episodes').click();
+
+  await expect(getRow(page, episodes[5].title)).toBeAttached();
+});
+
+test('a feed with thousands of episodes scrolls through several pages', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const { feedUrl, episodes } = publisher.getShow('daily-tide');
+  await device.openLink(feedUrl);
+  await expect(getRow(page, episodes[0].title)).toBeVisible();
+
+  await scrollUntilVisible(
+    page,
+    page
+      .getByRole('button', {
+        name: new RegExp(
+          `^Actions for (${episodes
+            .slice(200, 260)
+            .map(({ title }) => title)
+            .join('|')})$`,
+        ),
+      })
+      .first(),
+  );
+
+  expect(await getEpisodeRows(page).count()).toBeLessThan(50);
+});

@@ -1,0 +1,45 @@
+import { expect, test } from './support/fixtures';
+import { getButton } from './support/account';
+import { getRow, openTab } from './support/screens';
+
+async function searchFor(page, text) {
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill(text);
+}
+
+test('a pasted feed URL opens its podcast and is not sent to the server', async ({
+  device,
+  page,
+  publisher,
+  server,
+}) => {
+  await searchFor(page, publisher.getShow('small-kitchens').feedUrl);
+
+  await getButton(page, 'Open feed').click();
+
+  await expect(getRow(page, 'Everything about onions')).toBeVisible();
+  expect(
+    device.requests.filter(({ url }) => url.startsWith(server.url)),
+  ).toEqual([]);
+});
+
+test('searching offline says that it needs a connection', async ({
+  device,
+  page,
+}) => {
+  await device.setSwitches({ isOffline: true });
+
+  await searchFor(page, 'history');
+
+  await expect(page.getByText('Search needs a connection.')).toBeVisible();
+});
+
+test('a failed search can be retried', async ({ page }) => {
+  await page.route('**/search?*', route => route.abort(), { times: 1 });
+  await searchFor(page, 'history');
+  await expect(page.getByText('Search unavailable, try again.')).toBeVisible();
+
+  await getButton(page, 'Try again').click();
+
+  await expect(getRow(page, 'Long Ago Today')).toBeVisible();
+});
