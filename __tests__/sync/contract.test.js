@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { startTemporaryServer } from '../../dev/startTemporaryServer';
+import { PUBLISHER_URL } from '../../dev/addresses';
 import { startSyncServer } from '../../dev/syncServer/startSyncServer';
+import { startServer as startRealServer } from '../../e2e/support/startServer';
 import { createApiClient } from '../../src/api/createApiClient';
 import { addCleanUp } from '../support/cleanUp';
 import {
@@ -35,7 +36,7 @@ const failure = (status, code) => ({ status, body: { code } });
 
 describe.each([
   ['stand-in server', () => startSyncServer({ directory: [SERIAL] })],
-  ['real server', () => startTemporaryServer('development')],
+  ['real server', () => startRealServer(PUBLISHER_URL)],
 ])('%s', (_name, startServer) => {
   let server;
   let client;

@@ -151,7 +151,7 @@ async function insertRecord(tx, record) {
   }
   const podcastId = podcast?.id ?? feedKey;
   await upsertRecords(tx, [{ ...record, podcastId }]);
-  if (podcast) {
+  if (podcast && podcast.feedKey !== feedKey) {
     await rekeyPodcast(tx, podcast);
   }
   return podcastId;

@@ -5,7 +5,7 @@ import { getUserMessage } from '../utils/errors';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 
-export const THROTTLE_MS = 30000;
+const THROTTLE_MS = 30000;
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 300000;
 

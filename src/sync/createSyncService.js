@@ -1,4 +1,5 @@
 import { retryRejectedRecords } from '../storage/outbox';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { createLiveUpdates } from './createLiveUpdates';
 import { createSyncEngine } from './createSyncEngine';
 
@@ -18,6 +19,7 @@ export function createSyncService(context) {
   let engine = null;
   let liveUpdates = null;
   let isPlaying = false;
+  let unsubscribeEvents;
   let unsubscribeLifecycle;
 
   const pull = async () => engine?.requestSync({ shouldPush: false });
@@ -60,7 +62,7 @@ export function createSyncService(context) {
     }
   }
 
-  const eventHandlers = Object.entries({
+  const eventHandlers = {
     sessionChanged: handleSessionChanged,
     positionsChanged: handleRecordsChanged,
     subscriptionsChanged: handleRecordsChanged,
@@ -75,17 +77,17 @@ export function createSyncService(context) {
       liveUpdates?.setEnabled(false);
       resumeSync();
     },
-  });
+  };
 
   return {
     start() {
-      eventHandlers.forEach(([name, handler]) => events.on(name, handler));
+      unsubscribeEvents = subscribeToEvents(events, eventHandlers);
       unsubscribeLifecycle = platform.lifecycle.subscribe(resumeSync);
       handleSessionChanged(account.getSession());
     },
 
     stop() {
-      eventHandlers.forEach(([name, handler]) => events.off(name, handler));
+      unsubscribeEvents?.();
       unsubscribeLifecycle?.();
       stopEngine();
     },
