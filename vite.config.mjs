@@ -1,9 +1,8 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
-import { PREVIEW_PORT, PUBLISHER_URL } from './dev/addresses.js';
 import { createWorkletsPlugin } from './dev/preview/workletsPlugin.mjs';
-import { createProxy } from './dev/proxy/createProxy.js';
+import { createProxy } from './dev/proxy/createProxy.mjs';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
@@ -20,7 +19,7 @@ const globalPlugin = {
 const proxyPlugin = {
   name: 'publisher-proxy',
   configureServer(server) {
-    const proxy = createProxy({ allowedOrigins: [PUBLISHER_URL] });
+    const proxy = createProxy({ allowedOrigins: [process.env.PUBLISHER_URL] });
     server.middlewares.use('/proxy', proxy);
   },
 };
@@ -38,5 +37,5 @@ export default defineConfig({
   // Only the end-to-end tests use a build, and they need readable stack traces.
   build: { minify: false, reportCompressedSize: false },
   worker: { format: 'es' },
-  server: { host: '127.0.0.1', port: PREVIEW_PORT, strictPort: true },
+  server: { host: '127.0.0.1', strictPort: true },
 });

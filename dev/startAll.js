@@ -3,6 +3,7 @@ import {
   METRO_PORT,
   PREVIEW_PORT,
   PUBLISHER_PORT,
+  PUBLISHER_URL,
 } from './addresses';
 import { createSupervisor } from './createSupervisor';
 import { launchServer } from './launchServer';
@@ -14,21 +15,24 @@ const launchMetro = () =>
   supervisor.startProcess({
     command: 'node_modules/.bin/react-native',
     args: ['start', '--no-interactive', '--port', METRO_PORT],
-    readyPattern: /Dev server ready/,
+    readyPattern: /Welcome to Metro/,
   });
 
 const launchPreview = () =>
   supervisor.startProcess({
     command: 'node_modules/.bin/vite',
-    args: [],
-    env: { VITE_SERVER_PORT: process.env.PORT || DEFAULT_SERVER_PORT },
+    args: ['--port', PREVIEW_PORT],
+    env: {
+      PUBLISHER_URL,
+      VITE_SERVER_PORT: process.env.PORT || DEFAULT_SERVER_PORT,
+    },
     readyPattern: /Local/,
   });
 
 async function startAll() {
   // The server goes first, so that a problem with PostgreSQL is the only output.
   const serverLine = await launchServer(supervisor);
-  const [publisher] = await Promise.all([
+  await Promise.all([
     startPublisher({ port: PUBLISHER_PORT }),
     launchMetro(),
     launchPreview(),
@@ -37,7 +41,7 @@ async function startAll() {
 Preview: http://localhost:${PREVIEW_PORT}
 ${serverLine}
 Metro: http://localhost:${METRO_PORT}
-Sample publisher: ${publisher.url}
+Sample publisher: ${PUBLISHER_URL}
 
 Press Ctrl-C to stop.`);
 }

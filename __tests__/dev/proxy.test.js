@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { listenOnLoopback } from '../../dev/listenOnLoopback';
-import { createProxy } from '../../dev/proxy/createProxy';
+import { createProxy } from '../../dev/proxy/createProxy.mjs';
 import { addCleanUp } from '../support/cleanUp';
 import { startFixtureServer } from '../support/startFixtureServer';
 

@@ -1,5 +1,5 @@
 import { DEFAULT_SERVER_PORT, PUBLISHER_URL } from '../addresses';
-import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl';
+import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl.mjs';
 
 const SERVER_PORT = import.meta.env.VITE_SERVER_PORT ?? DEFAULT_SERVER_PORT;
 

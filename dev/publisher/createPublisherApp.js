@@ -1,6 +1,6 @@
 import cors from 'cors';
 import express from 'express';
-import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl';
+import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl.mjs';
 import { getArtworkPng } from './artwork';
 import { CREDENTIALS } from './createCatalog';
 import { episodeRoutes } from './episodeRoutes';

@@ -9,7 +9,7 @@ import { fetchWithRedirects } from './node/fetchWithRedirects';
 import { createConnection } from './shared/createConnection';
 import { createHttpClient } from './shared/createHttpClient';
 import * as device from './shared/deviceAdapters';
-import { isLoopbackUrl } from './shared/isLoopbackUrl';
+import { isLoopbackUrl } from './shared/isLoopbackUrl.mjs';
 
 export const createTemporaryDirectory = () =>
   fs.mkdtempSync(join(tmpdir(), 'milepost-'));

@@ -1,5 +1,5 @@
 import { TRACKER_PREFIX } from '../../addresses';
-import { isLoopbackUrl } from '../shared/isLoopbackUrl';
+import { isLoopbackUrl } from '../shared/isLoopbackUrl.mjs';
 
 const PROXY_PREFIX = '/proxy?url=';
 

@@ -1,11 +1,11 @@
 import { pipeline } from 'node:stream/promises';
 import axios from 'axios';
-import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl.js';
+import { isLoopbackUrl } from '../standIns/shared/isLoopbackUrl.mjs';
 import {
   checkTargetUrl,
   ForbiddenTargetError,
   lookUpPublicAddresses,
-} from './targetPolicy.js';
+} from './targetPolicy.mjs';
 
 const REQUEST_HEADERS = [
   'accept',
