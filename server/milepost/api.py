@@ -5,7 +5,7 @@ from typing import Any, NoReturn, TypeVar
 
 import flask_smorest
 import orjson
-from flask import Request
+from flask import Request, Response
 from flask.json.provider import DefaultJSONProvider
 from marshmallow import EXCLUDE, Schema, ValidationError
 from webargs.flaskparser import FlaskParser
@@ -38,6 +38,11 @@ class JsonProvider(DefaultJSONProvider):
     def loads(self, s: str | bytes, **kwargs: Any) -> Any:
         # Unlike the standard library, orjson rejects lone surrogates and unbounded nesting.
         return orjson.loads(s)
+
+    def response(self, body: Any) -> Response:
+        # Without no-store, a phone's HTTP cache may keep a token or replay an old sync page.
+        headers = {"Cache-Control": "no-store"}
+        return Response(orjson.dumps(body), content_type=self.mimetype, headers=headers)
 
 
 class ArgumentsParser(FlaskParser):

@@ -1,4 +1,4 @@
-"""Account operations. Each public function is one transaction.
+"""Account operations. Each public function writes in one transaction, and commits it.
 
 To avoid deadlocks, every transaction locks the users row before any other row.
 """
@@ -33,12 +33,18 @@ def sign_up(email: str, password: str) -> Session:
 
 
 def log_in(email: str, password: str) -> Session:
-    # The shared lock keeps a concurrent password change from missing the new token.
+    has_email = User.email_hash == hash_email(email)
+    password_hash = db.session.scalar(select(User.password_hash).where(has_email))
+    # Returns the connection to the pool, so that a burst of slow hashes cannot block sync.
+    db.session.rollback()
+    if not verify_password(password_hash, password):
+        raise ApiError(ErrorCode.INVALID_CREDENTIALS)
+
+    # Matches no row if the password was changed, or the account deleted, during the hash.
     user = db.session.scalar(
-        select(User).where(User.email_hash == hash_email(email)).with_for_update(read=True)
+        select(User).where(has_email, User.password_hash == password_hash).with_for_update()
     )
-    is_password_correct = verify_password(user.password_hash if user else None, password)
-    if user is None or not is_password_correct:
+    if user is None:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
     return _commit_session(user, tokens.create_token(user.id))
 

@@ -13,7 +13,13 @@ from milepost.auth.rate_limits import (
     limit_mail_per_address,
     limit_per_ip,
 )
-from milepost.auth.tokens import Claims, read_request_claims, reject_revoked_token, token_required
+from milepost.auth.tokens import (
+    Claims,
+    read_request_claims,
+    reject_revoked_token,
+    signed_token_required,
+    token_required,
+)
 from milepost.errors import ApiError, ErrorCode
 from milepost.extensions import db
 
@@ -124,11 +130,12 @@ def change_password(claims: Claims, body: dict[str, str]) -> None:
 
 @blueprint.route("/account", methods=["DELETE"])
 @blueprint.doc(security=BEARER_AUTH)
+@signed_token_required
 @blueprint.response(200, EmptySchema)
 @blueprint.errors(*TOKEN_ERRORS)
-def delete_account() -> None:
+def delete_account(claims: Claims) -> None:
     """Delete the account and all of its rows. Repeating the request also answers 200."""
-    accounts.delete_account(read_request_claims())
+    accounts.delete_account(claims)
 
 
 def _email_new_code(email: str) -> None:

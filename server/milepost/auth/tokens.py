@@ -4,7 +4,7 @@ import time
 from collections.abc import Callable
 from dataclasses import dataclass
 from datetime import timedelta
-from functools import wraps
+from functools import lru_cache, wraps
 from typing import Any
 from uuid import UUID, uuid4
 
@@ -12,7 +12,7 @@ from flask import current_app, request
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import Key, PyJWTError
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, delete, exists, select
 
 from milepost.auth.models import AuthToken
 from milepost.errors import ApiError, ErrorCode
@@ -61,10 +61,6 @@ def revoke_tokens(*conditions: ColumnElement[bool]) -> list[UUID]:
     return list(db.session.scalars(delete(AuthToken).where(*conditions).returning(AuthToken.id)))
 
 
-def list_token_ids(user_id: UUID) -> list[UUID]:
-    return list(db.session.scalars(select(AuthToken.id).where(AuthToken.user_id == user_id)))
-
-
 def encode_token(user_id: UUID, token_id: UUID) -> str:
     token: str = create_access_token(
         str(user_id), fresh=RECENT_SIGN_IN_PERIOD, additional_claims={"jti": str(token_id)}
@@ -72,6 +68,8 @@ def encode_token(user_id: UUID, token_id: UUID) -> str:
     return token
 
 
+# Claims never change or expire, and revocation is checked separately, so caching them is safe.
+@lru_cache(maxsize=10_000)
 def decode_claims(token: str) -> Claims:
     try:
         payload = decode_token(token)
@@ -88,7 +86,7 @@ def read_request_claims() -> Claims:
 
 
 def reject_revoked_token(claims: Claims) -> None:
-    if claims.token_id not in list_token_ids(claims.user_id):
+    if not db.session.scalar(select(exists().where(AuthToken.id == claims.token_id))):
         raise ApiError(ErrorCode.INVALID_TOKEN)
 
 
@@ -100,5 +98,15 @@ def token_required(view: Callable[..., Any]) -> Callable[..., Any]:
         claims = read_request_claims()
         reject_revoked_token(claims)
         return view(claims, *args, **kwargs)
+
+    return authenticate
+
+
+def signed_token_required(view: Callable[..., Any]) -> Callable[..., Any]:
+    """Like token_required, for a view that checks revocation in its own SQL statement."""
+
+    @wraps(view)
+    def authenticate(*args: Any, **kwargs: Any) -> Any:
+        return view(read_request_claims(), *args, **kwargs)
 
     return authenticate

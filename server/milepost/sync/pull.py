@@ -6,6 +6,7 @@ from typing import Any
 from sqlalchemy import Row, text
 
 from milepost.auth.tokens import Claims
+from milepost.errors import ApiError, ErrorCode
 from milepost.extensions import db
 from milepost.keys import derive_user_key
 from milepost.sync.cipher import RecordCipher
@@ -14,15 +15,20 @@ from milepost.timestamps import format_timestamp
 PAGE_SIZE = 1000
 
 # One statement reads one snapshot. With one per table, a commit between them could be skipped.
+# A revoked token gives no row. A valid token without changes gives one row of nulls.
 SELECT_CHANGES = text(f"""
-    (SELECT feed_key AS key, feed_url, subscribed,
-            NULL AS position_sec, NULL AS played, updated_at, changed_at
-     FROM sync_subscriptions WHERE user_key = :user_key AND changed_at > :since
-     ORDER BY changed_at LIMIT {PAGE_SIZE + 1})
-    UNION ALL
-    (SELECT episode_key, NULL, NULL, position_sec, played, updated_at, changed_at
-     FROM sync_positions WHERE user_key = :user_key AND changed_at > :since
-     ORDER BY changed_at LIMIT {PAGE_SIZE + 1})
+    WITH changes AS (
+        (SELECT feed_key AS key, feed_url, subscribed,
+                NULL AS position_sec, NULL AS played, updated_at, changed_at
+         FROM sync_subscriptions WHERE user_key = :user_key AND changed_at > :since
+         ORDER BY changed_at LIMIT {PAGE_SIZE + 1})
+        UNION ALL
+        (SELECT episode_key, NULL, NULL, position_sec, played, updated_at, changed_at
+         FROM sync_positions WHERE user_key = :user_key AND changed_at > :since
+         ORDER BY changed_at LIMIT {PAGE_SIZE + 1})
+    )
+    SELECT changes.* FROM auth_tokens LEFT JOIN changes ON true
+    WHERE auth_tokens.id = :token_id
     ORDER BY changed_at LIMIT {PAGE_SIZE + 1}
 """)
 
@@ -30,8 +36,14 @@ SELECT_CHANGES = text(f"""
 def read_page(claims: Claims, since: datetime) -> dict[str, Any]:
     """Return the body of GET /sync, except for serverTime."""
     user_key = derive_user_key(claims.user_id)
-    rows = db.session.execute(SELECT_CHANGES, {"user_key": user_key, "since": since}).all()
-    page = rows[:PAGE_SIZE]
+    parameters = {"token_id": claims.token_id, "user_key": user_key, "since": since}
+    # Autocommit saves the round trips of BEGIN and ROLLBACK.
+    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+        rows = connection.execute(SELECT_CHANGES, parameters).all()
+    if not rows:
+        raise ApiError(ErrorCode.INVALID_TOKEN)
+
+    page = rows[:PAGE_SIZE] if rows[0].key else []
     cipher = RecordCipher(user_key)
     return {
         "subscriptions": [_format_subscription(row, cipher) for row in page if row.feed_url],

@@ -1,11 +1,12 @@
 from datetime import UTC, datetime
 from typing import Any
 
-from flask import Response, jsonify
+from flask import Response, jsonify, request
 
 from milepost.api import BEARER_AUTH, BODY_ERRORS, Blueprint
-from milepost.auth.tokens import Claims, token_required
+from milepost.auth.tokens import Claims, signed_token_required
 from milepost.errors import ErrorCode
+from milepost.extensions import limiter
 from milepost.sync import pull, schemas, upload
 from milepost.timestamps import format_timestamp
 
@@ -20,9 +21,15 @@ UPLOAD_ERRORS = (
 )
 
 
+@limiter.request_filter
+def is_sync_request() -> bool:
+    """Sync has no rate limit. Saying so spares each request the limiter's search for one."""
+    return request.blueprint == "sync"
+
+
 @blueprint.route("/sync")
 @blueprint.doc(security=BEARER_AUTH)
-@token_required
+@signed_token_required
 @blueprint.arguments(schemas.PullQuerySchema(), location="query")
 @blueprint.response(200, schemas.SyncPageSchema)
 @blueprint.errors(
@@ -35,25 +42,25 @@ def pull_changes(claims: Claims, query: dict[str, datetime]) -> Response:
 
 @blueprint.route("/sync/subscriptions", methods=["PUT"])
 @blueprint.doc(security=BEARER_AUTH)
-@token_required
+@signed_token_required
 @blueprint.arguments(schemas.SubscriptionSchema(many=True))
 @blueprint.response(200, schemas.UploadResultSchema)
 @blueprint.errors(*UPLOAD_ERRORS)
 def upload_subscriptions(claims: Claims, batch: list[upload.Record]) -> Response:
     """Merge up to 500 subscriptions. The greater (updatedAt, subscribed) wins."""
-    upload.upload_subscriptions(claims, batch)
+    upload.merge_batch(upload.SUBSCRIPTIONS, claims, batch)
     return _respond_with_server_time({})
 
 
 @blueprint.route("/sync/positions", methods=["PUT"])
 @blueprint.doc(security=BEARER_AUTH)
-@token_required
+@signed_token_required
 @blueprint.arguments(schemas.PositionSchema(many=True))
 @blueprint.response(200, schemas.UploadResultSchema)
 @blueprint.errors(*UPLOAD_ERRORS)
 def upload_positions(claims: Claims, batch: list[upload.Record]) -> Response:
     """Merge up to 500 positions. The greater (updatedAt, played, positionSec) wins."""
-    upload.upload_positions(claims, batch)
+    upload.merge_batch(upload.POSITIONS, claims, batch)
     return _respond_with_server_time({})
 
 

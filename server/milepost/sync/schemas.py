@@ -1,4 +1,4 @@
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any
 
 from marshmallow import Schema, ValidationError, fields, pre_load, validate
@@ -29,15 +29,27 @@ class FlagField(fields.Boolean):
         super().__init__(required=True, truthy={True}, falsy={False})
 
 
-def validate_timestamp(moment: datetime) -> None:
-    if not EPOCH <= moment < MAX_TIMESTAMP:
-        raise ValidationError("Must be between the years 1970 and 9998.")
+class TimestampField(fields.AwareDateTime):
+    """Loads UTC, because PostgreSQL accepts fewer offsets than ISO 8601 does."""
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
+        moment = super()._deserialize(*args, **kwargs)
+        if not EPOCH <= moment < MAX_TIMESTAMP:
+            raise ValidationError("Must be between the years 1970 and 9998.")
+        return moment.astimezone(UTC)
+
+
+class UpdatedAtField(TimestampField):
+    """Truncates to milliseconds, so that the server orders records exactly as the app does."""
+
+    def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
+        moment = super()._deserialize(*args, **kwargs)
+        excess = moment.microsecond % 1000
+        return moment - timedelta(microseconds=excess) if excess else moment
 
 
 class RecordSchema(RequestSchema):
-    updated_at = fields.AwareDateTime(
-        required=True, data_key="updatedAt", validate=validate_timestamp
-    )
+    updated_at = UpdatedAtField(required=True, data_key="updatedAt")
 
     @pre_load(pass_collection=True)
     def reject_oversize_batch(self, body: Any, **kwargs: Any) -> Any:
@@ -71,8 +83,7 @@ class PositionSchema(RecordSchema):
 
 
 class PullQuerySchema(RequestSchema):
-    since = fields.AwareDateTime(
-        validate=validate_timestamp,
+    since = TimestampField(
         metadata={"description": "The `cursor` of the previous page. Omit it to start over."},
     )
 

@@ -1,8 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
 
 import pytest
 
-from milepost.auth import tokens
+from milepost.auth import accounts, tokens
+from milepost.auth.passwords import verify_password
 from tests.support.database import count_rows
 from tests.support.device import EMAIL, PASSWORD, Device, extract_code, get_error
 from tests.support.records import build_position, build_subscription
@@ -88,3 +90,14 @@ def test_deletion_with_revoked_token_returns_401_and_keeps_account(app, device):
 
     assert get_error(device.client.delete("/account")) == (401, "invalid_token")
     assert other_device.is_signed_in()
+
+
+def test_login_overtaken_by_password_change_returns_401(client, device, monkeypatch):
+    def verify_during_change(*arguments):
+        with ThreadPoolExecutor() as executor:
+            executor.submit(change_password, device).result()
+        return verify_password(*arguments)
+
+    monkeypatch.setattr(accounts, "verify_password", verify_during_change)
+
+    assert get_login_status(client, PASSWORD) == 401

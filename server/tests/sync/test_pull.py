@@ -84,3 +84,7 @@ def test_pull_with_revoked_token_returns_401(device):
     device.client.post("/auth/logout")
 
     assert get_error(device.client.get("/sync")) == (401, "invalid_token")
+
+
+def test_pull_response_forbids_caching(device):
+    assert device.client.get("/sync").cache_control.no_store
