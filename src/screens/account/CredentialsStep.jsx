@@ -68,6 +68,7 @@ export function CredentialsStep({ initialEmail, onCodeSent }) {
       )}
       <TextField
         label="Email"
+        placeholder="name@example.com"
         autoComplete="email"
         inputMode="email"
         enterKeyHint="next"

@@ -52,7 +52,7 @@ const STATEMENTS_BY_SECTION = {
     {
       icon: Smartphone,
       title: 'Everything else',
-      text: 'Your queue, downloads, settings, and the usernames and passwords of private feeds.',
+      text: 'Your queue, downloads, settings, and the usernames and passwords of private feeds. What you export or share goes only where you send it.',
     },
   ],
 };

@@ -33,7 +33,7 @@ function describeStatus(syncState, isConnected) {
     const title = isSyncing ? 'Syncing…' : 'Waiting to sync';
     return { icon: CloudUpload, title, detail: 'Changes sync on their own.' };
   }
-  const detail = 'Podcasts and listening positions are in sync.';
+  const detail = 'Podcasts and positions are in sync.';
   return { icon: CloudCheck, title: 'Up to date', detail };
 }
 
