@@ -162,6 +162,16 @@ describe('errors', () => {
     });
   });
 
+  test('Play after an error right at a chosen start position returns to it', async () => {
+    const app = await createPlaybackApp();
+    await app.play(app.first, { startSec: 600 });
+    await app.run(app.player.fail);
+
+    await app.play();
+
+    expect(app.player.getSnapshot().positionSec).toBe(598);
+  });
+
   test('an error while paused does not start the audio', async () => {
     const app = await createPausedApp(600);
 

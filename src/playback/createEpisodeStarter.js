@@ -10,7 +10,7 @@ import { getStartPosition, isInPlayedRange } from './playbackRules';
  */
 export function createEpisodeStarter(context) {
   const { platform, database, network, sync, reportError } = context;
-  const { state, session, loader, jumpUndo, runExclusive } = context;
+  const { state, session, loader, recorder, jumpUndo, runExclusive } = context;
   const { player } = platform;
   let latestRequest = null;
   let starting = Promise.resolve();
@@ -64,6 +64,11 @@ export function createEpisodeStarter(context) {
     }
     const positionSec = startSec ?? getResumePosition(episode);
     jumpUndo.recordJump(state.get().positionSec, positionSec);
+    if (startSec !== undefined) {
+      // A chosen position is a seek, so a retry after an error starts there too.
+      session.recordPosition(startSec);
+      await recorder.save('pause');
+    }
     await playFrom(positionSec);
   }
 

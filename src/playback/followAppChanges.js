@@ -1,3 +1,4 @@
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { PLAYBACK_MESSAGES } from './playbackErrors';
 
 const EXTERNAL_SOURCES = ['user', 'sync', 'restore'];
@@ -80,7 +81,7 @@ export function followAppChanges(context) {
     });
   }
 
-  const listeners = Object.entries({
+  const unsubscribeFromEvents = subscribeToEvents(events, {
     positionsChanged: handlePositionsChanged,
     podcastPreferencesChanged: () => schedule(() => applyPreferences(context)),
     networkChanged: network =>
@@ -91,8 +92,6 @@ export function followAppChanges(context) {
         await applyPreferences(context);
       }),
   });
-  listeners.forEach(([type, listener]) => events.on(type, listener));
-
   const unsubscribeFromLifecycle = platform.lifecycle.subscribe(
     isForeground => !isForeground && schedule(session.saveProgress),
   );
@@ -101,7 +100,7 @@ export function followAppChanges(context) {
   );
 
   return () => {
-    listeners.forEach(([type, listener]) => events.off(type, listener));
+    unsubscribeFromEvents();
     unsubscribeFromLifecycle();
     unsubscribeFromCar();
   };

@@ -5,6 +5,7 @@ import {
   replaceQueue,
   takeAutoQueueIds,
 } from '../storage/queueItems';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { appendIds, insertIds, isSameOrder, removeIds } from './queueOrder';
 
 export function createQueueService({
@@ -14,6 +15,7 @@ export function createQueueService({
   reportError,
 }) {
   const removalTimers = new Set();
+  let unsubscribe;
 
   /** Stores `getUpdated(queue, tx)` and returns the queue as it was before. */
   async function updateQueue(getUpdated) {
@@ -62,14 +64,15 @@ export function createQueueService({
 
   return {
     async start() {
-      events.on('podcastRefreshed', addNewEpisodes);
-      events.on('positionsChanged', handlePositionsChanged);
+      unsubscribe = subscribeToEvents(events, {
+        podcastRefreshed: addNewEpisodes,
+        positionsChanged: handlePositionsChanged,
+      });
       await addNewEpisodes();
     },
 
     stop() {
-      events.off('podcastRefreshed', addNewEpisodes);
-      events.off('positionsChanged', handlePositionsChanged);
+      unsubscribe?.();
       removalTimers.forEach(timer => clearTimeout(timer));
     },
 

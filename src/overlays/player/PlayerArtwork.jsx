@@ -9,7 +9,7 @@ import { Artwork } from '../../components/Artwork';
 import { isPlayingStatus } from '../../playback/createPlaybackState';
 import { motion, shadows, spacing } from '../../theme/tokens';
 
-const MAX_SIZE = 480;
+const MAX_SIZE = 540;
 const PAUSED_SCALE = 0.94;
 
 /** The largest square that fits the space. It shrinks a little while paused. */

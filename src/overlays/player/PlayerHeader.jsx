@@ -6,23 +6,23 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { useOverlays } from '../../hooks/useOverlays';
 import { BAR_MAX_FONT_SCALE, sizes, spacing } from '../../theme/tokens';
+import { useIsWaitingForAudio } from './useIsWaitingForAudio';
 
-function describeSource({ playback, network }, episode) {
-  if (playback.status === 'loading') {
-    return 'Loading…';
+function useSourceDescription(episode) {
+  const isConnected = useSelector(state => state.network.isConnected);
+  const isWaiting = useIsWaitingForAudio();
+  if (episode?.downloadState === 'done') {
+    return isWaiting ? 'Loading…' : 'Downloaded';
   }
-  if (playback.status === 'buffering') {
+  if (isWaiting) {
     return 'Buffering…';
   }
-  if (episode?.downloadState === 'done') {
-    return 'Downloaded';
-  }
-  return network.isConnected ? 'Streaming' : 'Offline · Not downloaded';
+  return isConnected ? 'Streaming' : 'Offline · Not downloaded';
 }
 
 export function PlayerHeader({ episode, showsTitle, onClose }) {
   const { openEpisodeActions } = useOverlays();
-  const source = useSelector(state => describeSource(state, episode));
+  const source = useSourceDescription(episode);
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronDown} label="Close player" onPress={onClose} />

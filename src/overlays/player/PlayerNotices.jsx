@@ -19,7 +19,7 @@ export function PlayerNotices() {
       {undoPositionSec !== null && (
         <Button
           isSmall
-          variant="selected"
+          variant="secondary"
           icon={Undo2}
           label={`Back to ${formatClockTime(undoPositionSec)}`}
           style={styles.undoButton}

@@ -119,6 +119,7 @@ export function PlayerTools({
 const useStyles = createStylesHook(colors => ({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
   },
@@ -128,7 +129,7 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xxs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 10,
     borderRadius: radii.capsule,
     borderWidth: 1,
     borderColor: colors.border,

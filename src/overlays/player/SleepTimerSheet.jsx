@@ -1,3 +1,6 @@
+import Timer from 'lucide-react-native/icons/timer';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import Flag from 'lucide-react-native/icons/flag';
 import { useSelector } from 'react-redux';
 import { useServices } from '../../hooks/useServices';
 import { formatClockTime, formatCount } from '../../utils/format';
@@ -23,13 +26,19 @@ export function SleepTimerSheet() {
       {MINUTE_OPTIONS.map(minutes => (
         <SheetRow
           key={minutes}
+          icon={Timer}
           label={formatCount(minutes, 'minute')}
           onPress={() => playback.startSleepTimer(minutes)}
         />
       ))}
-      <SheetRow label="End of episode" onPress={playback.sleepAtEndOfEpisode} />
+      <SheetRow
+        icon={Flag}
+        label="End of episode"
+        onPress={playback.sleepAtEndOfEpisode}
+      />
       {sleepTimer && (
         <SheetRow
+          icon={TimerOff}
           label="Turn off"
           color="danger"
           onPress={playback.cancelSleepTimer}

@@ -45,7 +45,7 @@ function CueList({ episodeId, cues }) {
   const isMotionReduced = useReducedMotion();
   const listRef = useRef(null);
   const currentIndex = useCurrentIndex(cues);
-  const [initialIndex] = useState(Math.max(0, currentIndex));
+  const [initialIndex] = useState(Math.max(0, currentIndex - 1));
   const [isLoaded, setIsLoaded] = useState(false);
   const [isFollowing, setIsFollowing] = useState(true);
 

@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { isPlayingStatus } from '../../playback/createPlaybackState';
 import { createStylesHook, useColors } from '../../theme/ThemeContext';
 import { fonts, radii, spacing, withOpacity } from '../../theme/tokens';
+import { useIsWaitingForAudio } from './useIsWaitingForAudio';
 import { usePlaybackCommand } from './usePlaybackCommand';
 
 function SkipButton({ icon: Glyph, label, intervalSec, onPress }) {
@@ -31,10 +32,12 @@ function SkipButton({ icon: Glyph, label, intervalSec, onPress }) {
 export function TransportControls({ isCompact }) {
   const styles = useStyles();
   const runCommand = usePlaybackCommand();
-  const status = useSelector(state => state.playback.status);
+  const isPlaying = useSelector(state =>
+    isPlayingStatus(state.playback.status),
+  );
+  const isWaiting = useIsWaitingForAudio();
   const skipBackSec = useSelector(state => state.settings.skipBackSec);
   const skipForwardSec = useSelector(state => state.settings.skipForwardSec);
-  const isPlaying = isPlayingStatus(status);
 
   return (
     <View style={[styles.row, !isCompact && styles.spacious]}>
@@ -52,7 +55,7 @@ export function TransportControls({ isCompact }) {
           label={isPlaying ? 'Pause' : 'Play'}
           size={isCompact ? 56 : 72}
           iconSize={isCompact ? 24 : 30}
-          isLoading={isPlaying && status !== 'playing'}
+          isLoading={isWaiting}
           onPress={() => runCommand(playback => playback.togglePlay())}
         />
       </View>
