@@ -12,6 +12,7 @@ import {
 import { createEpisodeKey } from '../../src/utils/keys';
 import { insertEpisodes, insertPodcast } from '../support/builders';
 import { createTestDatabase } from '../support/createTestPlatform';
+import { createFeedItem } from './support/feedItems';
 import { createKey, readPosition } from './support/syncApps';
 
 const REMOTE = { isRemote: true };
@@ -149,7 +150,7 @@ describe('a podcast with two keys', () => {
       positionSec: 60,
       updatedAt: 9,
     });
-    const item = { sourceId: 'later', title: '', publishedAt: 1, audioUrl: '' };
+    const item = createFeedItem({ sourceId: 'later' });
     await storeEpisodes(db, podcast, [item]);
     expect(await getPositionSec(episode.id + 1)).toBe(60);
   });

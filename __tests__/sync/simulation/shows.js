@@ -6,6 +6,7 @@ import {
 import { getPodcast } from '../../../src/storage/podcasts';
 import { episodes, podcasts } from '../../../src/storage/schema';
 import { moveSubscription } from '../../../src/storage/subscriptions';
+import { createFeedItem } from '../support/feedItems';
 
 export const SHOW_COUNT = 2;
 export const EPISODE_COUNT = 2;
@@ -36,12 +37,12 @@ export async function storeEpisodes(tx, show, podcastId) {
   const podcast = await getPodcast(tx, podcastId);
   const storedEpisodes = await listLocalEpisodes(tx, podcastId);
   for (const [index, guidVersion] of show.guidVersions.entries()) {
-    const item = {
+    const item = createFeedItem({
       sourceId: `${index}-${guidVersion}`,
       title: getEpisodeTitle(show, index),
       audioUrl: `https://${show.host}/${index}.mp3`,
       publishedAt: index,
-    };
+    });
     const stored = storedEpisodes.find(({ title }) => title === item.title);
     if (stored) {
       await updateEpisode(tx, podcast, stored, item);
