@@ -14,7 +14,7 @@ import { readEntries } from './readEntries';
 const FIRST_SCREEN_ITEM_COUNT = 20;
 // Each batch is sized to take about 2 ms in Node.
 const READ_BATCH_SIZE = 500;
-const INSERT_BATCH_SIZE = 10;
+const INSERT_BATCH_SIZE = 15;
 const UPDATE_BATCH_SIZE = 4;
 const DELETE_BATCH_SIZE = 20;
 
@@ -31,7 +31,7 @@ function toColumns(entry, baseUrl) {
  * consistent, and writing the same feed again completes an interrupted write.
  */
 export function createEpisodeWriter(context) {
-  const { database, platform, slicer, signal, onEpisodesChanged } = context;
+  const { database, slicer, signal, onEpisodesChanged } = context;
 
   async function readStoredEpisodes(podcastId) {
     const stored = { rows: [], byHash: new Map(), bySourceId: new Map() };
@@ -66,15 +66,14 @@ export function createEpisodeWriter(context) {
   }
 
   function addEpisodes(podcastId, feed, entries, canBeNew) {
-    // Counting down keeps undated episodes in document order.
-    let firstSeenAt = platform.getTime();
     function toRow(podcast, entry) {
       const columns = toColumns(entry, feed.baseUrl);
       const { publishedAt } = columns;
       return {
         ...columns,
-        ...(canBeNew(columns) && getNewEpisodeFlags(podcast, publishedAt)),
-        publishedAt: publishedAt ?? firstSeenAt--,
+        ...getNewEpisodeFlags(podcast, publishedAt, canBeNew(columns)),
+        // The offset keeps undated episodes in document order.
+        publishedAt: publishedAt ?? feed.receivedAt - entry.index,
       };
     }
     return writeInBatches(

@@ -47,7 +47,12 @@ export function createFeedLoader({ platform, network, slicer, signal }) {
       ...createAuthHeaders(credentials, feedUrl),
     });
     const { url: finalUrl, etag, lastModified, isModified } = response;
-    const feed = isModified ? await readFeed(response, slicer) : null;
+    const feed = isModified
+      ? {
+          ...(await readFeed(response, slicer)),
+          receivedAt: platform.getTime(),
+        }
+      : null;
     return { feedUrl, finalUrl, etag, lastModified, feed };
   }
 

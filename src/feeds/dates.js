@@ -1,3 +1,5 @@
+import { collapseWhitespace } from '../utils/text';
+
 const MONTHS = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
 
 // RFC 2822 reads any other zone name as UTC.
@@ -74,7 +76,7 @@ function parseTimeOfDay(text) {
 export function parseFeedDate(text) {
   const calendarDate =
     text.length <= MAX_LENGTH &&
-    matchCalendarDate(text.trim().toLowerCase().replace(/\s+/g, ' '));
+    matchCalendarDate(collapseWhitespace(text).toLowerCase());
   if (!calendarDate) {
     return null;
   }

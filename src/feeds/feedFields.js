@@ -18,7 +18,7 @@ export function resolveUrl(text, baseUrl) {
   return text ? (parseHttpUrl(text, baseUrl)?.href ?? null) : null;
 }
 
-function readFirstText(elements, names) {
+export function readFirstText(elements, names) {
   for (const name of names) {
     const text = readText(elements, name);
     if (text) {
@@ -39,9 +39,11 @@ export const readHtml = (elements, names) =>
 
 /** Returns the Atom links with the given `rel`, which defaults to alternate. */
 export const filterLinks = (elements, relation) =>
-  ['link', 'atom:link', 'atom10:link']
-    .flatMap(name => filterElements(elements, name))
-    .filter(link => (readAttribute(link, 'rel') || 'alternate') === relation);
+  [
+    ...filterElements(elements, 'link'),
+    ...filterElements(elements, 'atom:link'),
+    ...filterElements(elements, 'atom10:link'),
+  ].filter(link => (readAttribute(link, 'rel') || 'alternate') === relation);
 
 export function readWebsiteUrl(elements, baseUrl) {
   const url =

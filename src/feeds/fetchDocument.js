@@ -32,6 +32,7 @@ function createRequestMonitor(maxBytes) {
     errorCode: null,
     abort(errorCode) {
       monitor.errorCode ??= errorCode;
+      monitor.stop();
       controller.abort();
     },
     handleProgress({ loaded, total = 0 }) {
@@ -58,6 +59,9 @@ function createRequestMonitor(maxBytes) {
  * the URL after redirects, or rejects with an AppError.
  */
 export async function fetchDocument(http, url, { headers, maxBytes, signal }) {
+  if (signal?.aborted) {
+    throw createFeedError('cancelled');
+  }
   const monitor = createRequestMonitor(maxBytes);
   const cancel = () => monitor.abort('cancelled');
   signal?.addEventListener('abort', cancel);

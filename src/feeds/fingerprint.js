@@ -7,11 +7,13 @@ const MULTIPLIER = 0x5bd1e995;
  * every refresh, where a cryptographic hash would cost more than parsing.
  */
 export function createFingerprint(text) {
-  let hash = 0;
-  for (let index = 0; index < text.length; index += 2) {
+  // Characters are mixed in pairs, so an odd length leaves the first as the seed.
+  const start = text.length % 2;
+  let hash = start && text.charCodeAt(0);
+  for (let index = start; index < text.length; index += 2) {
     const pair = text.charCodeAt(index) | (text.charCodeAt(index + 1) << 16);
     hash = Math.imul(hash ^ pair, MULTIPLIER);
     hash ^= hash >>> 15;
   }
-  return `${text.length.toString(36)}-${(hash >>> 0).toString(36)}`;
+  return `${text.length}:${hash}`;
 }

@@ -18,11 +18,12 @@ export function findRepublishedTitles(additions, storedEpisodes) {
 }
 
 /** Returns the flags of an episode that this device sees for the first time. */
-export function getNewEpisodeFlags(podcast, publishedAt) {
+export function getNewEpisodeFlags(podcast, publishedAt, canBeNew) {
   const isFirstLoad = podcast.lastRefreshedAt === null;
   // Feed dates have no milliseconds.
   const subscribedAt = Math.floor(podcast.subscribedAt / 1000) * 1000;
   const isNew =
+    canBeNew &&
     podcast.subscribed &&
     (publishedAt === null ? !isFirstLoad : publishedAt >= subscribedAt);
   const isPending = isNew && !isFirstLoad;

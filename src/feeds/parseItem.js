@@ -2,15 +2,16 @@ import {
   createXmlParser,
   filterElements,
   findElement,
-  getChildren,
   readAttribute,
   readText,
+  readUnparsedContent,
 } from '../utils/xml';
 import { normalizeChapters } from './chapters';
 import { parseClockTime } from './clockTime';
 import { parseFeedDate } from './dates';
 import {
   filterLinks,
+  readFirstText,
   readHtml,
   readLine,
   readWebsiteUrl,
@@ -40,12 +41,17 @@ const ENCLOSURE_TESTS = [
 /** In order of preference; the other formats have no reliable timing. */
 const TRANSCRIPT_TYPES = [/vtt/i, /json/i, /srt|subrip/i];
 
-const parseXml = createXmlParser([
-  ...TITLE_TAGS,
-  ...DATE_TAGS,
-  ...NOTES_TAGS,
-  ...['guid', 'id', 'link', 'itunes:duration'],
-]);
+// Parsing only one level skips the long HTML in notes, and tolerates its errors.
+const parseOneLevel = createXmlParser(['*']);
+
+function parseElements(xml) {
+  try {
+    return parseOneLevel(xml);
+  } catch {
+    // One damaged item must not hide the feed's other episodes.
+    return new Map();
+  }
+}
 
 function findPreferred(candidates, tests) {
   const test = tests.find(isMatch => candidates.some(isMatch));
@@ -82,29 +88,22 @@ const findTranscript = elements =>
   );
 
 function readEmbeddedChapters(elements) {
+  const xml = readUnparsedContent(findElement(elements, 'psc:chapters'));
+  if (!xml) {
+    return null;
+  }
   const chapters = normalizeChapters(
-    filterElements(getChildren(elements, 'psc:chapters'), 'psc:chapter').map(
-      chapter => ({
-        startSec: parseClockTime(readAttribute(chapter, 'start')),
-        title: readAttribute(chapter, 'title'),
-      }),
-    ),
+    filterElements(parseElements(xml), 'psc:chapter').map(chapter => ({
+      startSec: parseClockTime(readAttribute(chapter, 'start')),
+      title: readAttribute(chapter, 'title'),
+    })),
   );
   return chapters.length > 0 ? chapters : null;
 }
 
-function parseItemElements(itemXml) {
-  try {
-    return parseXml(itemXml);
-  } catch {
-    // One damaged item must not hide the feed's other episodes.
-    return [];
-  }
-}
-
 /** Reads an RSS item or an Atom entry. Returns null if it has no audio. */
 export function parseItem(itemXml, baseUrl) {
-  const elements = parseItemElements(itemXml);
+  const elements = parseElements(itemXml);
   const enclosure = findEnclosure(elements, baseUrl);
   if (!enclosure) {
     return null;
@@ -118,7 +117,7 @@ export function parseItem(itemXml, baseUrl) {
     // A newline separates the parts of a source ID, so a guid holds none.
     guid: (guid || enclosure.url).replace(/\n/g, ' '),
     title: readLine(elements, TITLE_TAGS) || 'Untitled episode',
-    publishedAt: parseFeedDate(readLine(elements, DATE_TAGS)),
+    publishedAt: parseFeedDate(readFirstText(elements, DATE_TAGS)),
     durationSec: durationSec && Math.trunc(durationSec),
     audioUrl: enclosure.absoluteUrl,
     audioType: enclosure.type || null,

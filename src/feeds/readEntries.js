@@ -8,7 +8,7 @@ function recallEpisode({ sourceId, audioUrl, title, publishedAt }) {
 
 /**
  * Returns the feed's distinct episodes in document order, each as
- * `{sourceId, contentHash, itemXml, episode, isParsed}`. An item whose
+ * `{index, sourceId, contentHash, itemXml, episode, isParsed}`. An item whose
  * fingerprint is in `storedByHash` is not parsed.
  */
 export async function readEntries(feed, storedByHash, slicer) {
@@ -29,6 +29,7 @@ export async function readEntries(feed, storedByHash, slicer) {
     if (!audioUrls.has(audioUrl)) {
       audioUrlsByGuid.set(guid, audioUrls.add(audioUrl));
       entries.push({
+        index: entries.length,
         sourceId: guid,
         contentHash,
         itemXml,

@@ -5,7 +5,9 @@ import {
   createXmlParser,
   declaresEntities,
   decodeDocument,
+  findElement,
   findRootTag,
+  hasAttribute,
   MAX_DEPTH,
   readAttribute,
   scanTags,
@@ -55,15 +57,17 @@ async function readOutlines(bytes, slicer) {
   const outlines = [];
   try {
     await slicer.forEach(scanOutlines(decodeDocument(bytes)), tagXml => {
-      const [element] = parseXml(tagXml);
+      const element = findElement(parseXml(tagXml), 'outline');
       const title =
         readAttribute(element, 'title') || readAttribute(element, 'text');
-      outlines.push({ title, urlText: readAttribute(element, 'xmlurl') });
+      if (hasAttribute(element, 'xmlurl')) {
+        outlines.push({ title, urlText: readAttribute(element, 'xmlurl') });
+      }
     });
   } catch (cause) {
     throw new AppError('invalidOpml', "This file isn't valid OPML.", { cause });
   }
-  return outlines.filter(outline => outline.urlText);
+  return outlines;
 }
 
 /**

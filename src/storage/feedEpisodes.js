@@ -1,4 +1,5 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { createEpisodeKey } from '../utils/keys';
 import { copyPosition } from './positions';
 import {
@@ -10,6 +11,14 @@ import {
 } from './schema';
 import { linkEpisodeKeys } from './subscriptions';
 
+const INSERTED_FIELDS = Object.keys(getTableColumns(episodes)).filter(
+  field => field !== 'id',
+);
+const INSERTED_COLUMNS = sql.raw(INSERTED_FIELDS.map(toSnakeCase).join(', '));
+const INSERTED_VALUES = sql.raw(
+  INSERTED_FIELDS.map((field, index) => `value ->> ${index}`).join(', '),
+);
+
 export const HAS_LISTENING_DATA = sql`(
   exists (select 1 from ${positions} where ${positions.episodeKey} = ${episodes.episodeKey})
   or exists (select 1 from ${downloads} where ${downloads.episodeId} = ${episodes.id})
@@ -17,26 +26,25 @@ export const HAS_LISTENING_DATA = sql`(
 )`;
 
 /** Returns up to `limit` episodes that follow the row `after`, oldest first. */
-export function listEpisodeIdentities(db, podcastId, { after, limit }) {
-  return db
-    .select({
-      id: episodes.id,
-      sourceId: episodes.sourceId,
-      contentHash: episodes.contentHash,
-      title: episodes.title,
-      publishedAt: episodes.publishedAt,
-      audioUrl: episodes.audioUrl,
-    })
-    .from(episodes)
-    .where(
-      and(
-        eq(episodes.podcastId, podcastId),
-        after &&
-          sql`(${episodes.publishedAt}, ${episodes.id}) > (${after.publishedAt}, ${after.id})`,
-      ),
-    )
-    .orderBy(episodes.publishedAt, episodes.id)
-    .limit(limit);
+export async function listEpisodeIdentities(db, podcastId, { after, limit }) {
+  const isAfter = after
+    ? sql`(published_at, id) > (${after.publishedAt}, ${after.id})`
+    : sql`true`;
+  // Every refresh reads every row, and drizzle's mapping would double the cost.
+  const rows = await db.values(sql`
+    select id, source_id, content_hash, title, published_at, audio_url
+    from episodes where podcast_id = ${podcastId} and ${isAfter}
+    order by published_at, id limit ${limit}`);
+  return rows.map(
+    ([id, sourceId, contentHash, title, publishedAt, audioUrl]) => ({
+      id,
+      sourceId,
+      contentHash,
+      title,
+      publishedAt,
+      audioUrl,
+    }),
+  );
 }
 
 /** A guid that returns to a feed must stop resolving to the episode that had it. */
@@ -48,13 +56,22 @@ async function claimEpisodeKeys(tx, podcastId, rows) {
   await linkEpisodeKeys(tx, podcastId, rows);
 }
 
+/** Column defaults do not apply, so `values` holds every required field. */
 export async function insertEpisodes(tx, podcast, values) {
   const rows = values.map(value => ({
     ...value,
     podcastId: podcast.id,
     episodeKey: createEpisodeKey(podcast.feedKey, value.sourceId),
   }));
-  await tx.insert(episodes).values(rows).onConflictDoNothing();
+  // One JSON parameter is several times faster to build than one per value.
+  const json = JSON.stringify(
+    rows.map(row => INSERTED_FIELDS.map(field => row[field])),
+  );
+  await tx.run(sql`
+    with input as materialized (select value from json_each(${json}))
+    insert into episodes (${INSERTED_COLUMNS})
+    select ${INSERTED_VALUES} from input where true
+    on conflict do nothing`);
   await claimEpisodeKeys(tx, podcast.id, rows);
 }
 

@@ -1,38 +1,41 @@
-const SLICE_MS = 3;
+const SLICE_MS = 4;
 
 /**
  * Splits long work into short tasks, so that touches and frames are handled in
  * between. Concurrent callers take turns, one slice per task.
  */
 export function createTimeSlicer() {
+  const waitingCallers = [];
   let sliceEndsAt = 0;
-  let lastTurn = Promise.resolve();
+  let timer = null;
   let isEnabled = true;
-  let endWait;
 
-  const waitForNextTask = () =>
-    new Promise(resolve => {
-      endWait = resolve;
-      if (isEnabled) {
-        setTimeout(resolve, 0);
-      } else {
-        resolve();
-      }
-    });
-
-  function startNextSlice() {
-    lastTurn = lastTurn.then(waitForNextTask).then(() => {
-      sliceEndsAt = Date.now() + SLICE_MS;
-    });
-    return lastTurn;
+  function scheduleSlice() {
+    timer ??= setTimeout(startSlice, 0);
   }
 
-  const isSliceOver = () => Date.now() >= sliceEndsAt;
+  function startSlice() {
+    timer = null;
+    if (waitingCallers.length > 0) {
+      sliceEndsAt = Date.now() + SLICE_MS;
+      // Set now, the timer's minimum delay has passed when this slice ends.
+      scheduleSlice();
+      waitingCallers.shift()();
+    }
+  }
+
+  const waitForSlice = () =>
+    new Promise(resolve => {
+      waitingCallers.push(resolve);
+      scheduleSlice();
+    });
+
+  const isSliceOver = () => isEnabled && Date.now() >= sliceEndsAt;
 
   return {
     async yieldIfDue() {
       if (isSliceOver()) {
-        await startNextSlice();
+        await waitForSlice();
       }
     },
 
@@ -40,7 +43,7 @@ export function createTimeSlicer() {
     async forEach(iterable, callback) {
       for (const value of iterable) {
         if (isSliceOver()) {
-          await startNextSlice();
+          await waitForSlice();
         }
         callback(value);
       }
@@ -49,7 +52,9 @@ export function createTimeSlicer() {
     /** Android suspends timers in the background, where nothing may wait for one. */
     setEnabled(value) {
       isEnabled = value;
-      endWait?.();
+      if (!isEnabled) {
+        waitingCallers.splice(0).forEach(resume => resume());
+      }
     },
   };
 }

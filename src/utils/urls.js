@@ -3,7 +3,7 @@ import { URL as WhatwgUrl } from 'whatwg-url-minimum';
 const HTTP_SCHEME = /^https?:\/\//i;
 const PODCAST_SCHEME = /^(?:feed|itpc|pcast|podcast):(?:\/\/)?/i;
 const HOST_WITHOUT_SCHEME =
-  /^(?:[^\s/:@]+:[^\s/@]*@)?(?:localhost|[^\s/:@?#.]+(?:\.[^\s/:@?#.]+)+)(?::\d+)?(?:[/?#]\S*)?$/;
+  /^(?!mailto:)(?:[^\s/:@]+:[^\s/@]*@)?(?:localhost|[^\s/:@?#.]+(?:\.[^\s/:@?#.]+)+)(?::\d+)?(?:[/?#]\S*)?$/;
 const URL_LIKE_TEXT =
   /^(?:(?:https?|feed|itpc|pcast|podcast):(?:\/|http|$)|www\.|\S+:\S*@|\S+\.[a-z\d]+(?::\d+)?[/?]\S*$)/i;
 const LOOPBACK_HOST = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/;

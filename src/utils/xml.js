@@ -60,12 +60,41 @@ export function findRootTag(text) {
 export const declaresEntities = (text, rootTag) =>
   ENTITY_DECLARATION.test(text.slice(0, rootTag.start));
 
+// Strict decoding requires the semicolon, so `?a=1&copy=2` stays intact.
+export const decodeEntities = decodeHTMLStrict;
+
+const ignore = () => {};
+
+/** Replaces the parser's decoder, which lacks most HTML entities. */
+const ENTITY_DECODER = {
+  decode: decodeEntities,
+  reset: ignore,
+  setXmlVersion: ignore,
+  addInputEntities: ignore,
+  setExternalEntities: ignore,
+};
+
 const toLowerCase = name => name.toLowerCase();
 
+function groupElementsByName(nodes) {
+  const elements = new Map();
+  for (const node of nodes) {
+    const [name] = Object.keys(node);
+    const element = { nodes: node[name], attributes: node[ATTRIBUTES] };
+    if (elements.has(name)) {
+      elements.get(name).push(element);
+    } else {
+      elements.set(name, [element]);
+    }
+  }
+  return elements;
+}
+
 /**
- * Returns a function that parses XML into an array of elements, with lowercase
- * names. It throws on a syntax error or on nesting deeper than `MAX_DEPTH`.
- * `readText` reads the elements at `textPaths`, which may hold unescaped HTML.
+ * Returns a function that parses XML into a map from lowercase name to
+ * elements. It throws on a syntax error or on nesting deeper than `MAX_DEPTH`.
+ * The content of elements at `textPaths` is left unparsed for `readText`,
+ * because it may hold unescaped HTML.
  */
 export function createXmlParser(textPaths = []) {
   const parser = new XMLParser({
@@ -75,37 +104,44 @@ export function createXmlParser(textPaths = []) {
     transformTagName: toLowerCase,
     transformAttributeName: toLowerCase,
     parseTagValue: false,
-    processEntities: false,
+    entityDecoder: ENTITY_DECODER,
     jPath: false,
     maxNestedTags: MAX_DEPTH,
     stopNodes: textPaths,
   });
-  return xml => parser.parse(xml);
+  return xml => groupElementsByName(parser.parse(xml));
 }
 
-export const filterElements = (elements, name) =>
-  elements.filter(element => name in element);
+export const filterElements = (elements, name) => elements.get(name) ?? [];
 
-export const findElement = (elements, name) =>
-  elements.find(element => name in element);
+export const findElement = (elements, name) => elements.get(name)?.[0];
 
 /** Returns the children of the first element called `name`. */
 export const getChildren = (elements, name) =>
-  findElement(elements, name)?.[name] ?? [];
+  groupElementsByName(findElement(elements, name)?.nodes ?? []);
 
-// Strict decoding requires the semicolon, so `?a=1&copy=2` stays intact.
-export const decodeEntities = decodeHTMLStrict;
+export const hasAttribute = (element, name) =>
+  element?.attributes?.[name] !== undefined;
 
 export const readAttribute = (element, name) =>
-  decodeEntities(element?.[ATTRIBUTES]?.[name] ?? '').trim();
+  element?.attributes?.[name] ?? '';
+
+export const readUnparsedContent = element => element?.nodes[0]?.[TEXT] ?? '';
+
+function decodeContent(content) {
+  if (!content.includes('<![CDATA[')) {
+    return decodeEntities(content);
+  }
+  return content
+    .split(CDATA_SECTION)
+    .map((part, index) => (index % 2 === 0 ? decodeEntities(part) : part))
+    .join('');
+}
 
 /** Returns the text of the first element called `name` that has any, or ''. */
 export function readText(elements, name) {
-  for (const element of elements) {
-    const text = element[name]?.[0]?.[TEXT]?.split(CDATA_SECTION)
-      .map((part, index) => (index % 2 === 0 ? decodeEntities(part) : part))
-      .join('')
-      .trim();
+  for (const element of filterElements(elements, name)) {
+    const text = decodeContent(readUnparsedContent(element)).trim();
     if (text) {
       return text;
     }
