@@ -14,13 +14,14 @@ import { RowPressable } from './RowPressable';
 import { Text } from './Text';
 
 const ACTION_WIDTH = 92;
-const FULL_SWIPE_DISTANCE = 2 * ACTION_WIDTH;
+const FULL_SWIPE_DISTANCE = 1.6 * ACTION_WIDTH;
 const ACTIVATION_DISTANCE = 12;
 const TIMING = { duration: 160 };
 
 /**
  * A short swipe to the left reveals a destructive action, and a long one runs
  * it. `onAction` removes the row; if it rejects, the row slides back.
+ * `children({isRevealed})` renders the row, which ignores presses while revealed.
  */
 export function SwipeableRow({
   actionLabel,
@@ -99,7 +100,7 @@ export function SwipeableRow({
           </View>
         )}
         <Animated.View style={[isRevealed && styles.opaque, slideStyle]}>
-          {children}
+          {children({ isRevealed })}
           {isRevealed && (
             <Pressable
               aria-hidden

@@ -102,27 +102,32 @@ export const DownloadRow = memo(function DownloadRowContent({ episode }) {
 
   return (
     <SwipeableRow actionLabel="Delete" onAction={remove}>
-      <MediaRow
-        artworkSource={episode}
-        title={episode.title}
-        details={<StatusLines status={status} />}
-        label={joinDetails(
-          episode.title,
-          episode.podcastTitle,
-          status.text,
-          status.cause,
-        )}
-        trailing={<Controls episode={episode} isHeldBack={status.isHeldBack} />}
-        style={{
-          paddingLeft: gutter,
-          paddingRight: gutter - TOUCH_TARGET_INSET,
-        }}
-        onPress={() =>
-          navigation.navigate('Episode', { episodeId: episode.id })
-        }
-        onLongPress={openActions}
-        {...accessibilityProps}
-      />
+      {({ isRevealed }) => (
+        <MediaRow
+          artworkSource={episode}
+          title={episode.title}
+          details={<StatusLines status={status} />}
+          label={joinDetails(
+            episode.title,
+            episode.podcastTitle,
+            status.text,
+            status.cause,
+          )}
+          trailing={
+            <Controls episode={episode} isHeldBack={status.isHeldBack} />
+          }
+          style={{
+            paddingLeft: gutter,
+            paddingRight: gutter - TOUCH_TARGET_INSET,
+          }}
+          onPress={() =>
+            navigation.navigate('Episode', { episodeId: episode.id })
+          }
+          onLongPress={openActions}
+          disabled={isRevealed}
+          {...accessibilityProps}
+        />
+      )}
     </SwipeableRow>
   );
 });

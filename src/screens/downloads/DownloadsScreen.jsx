@@ -104,7 +104,7 @@ function Placeholder({ query }) {
         icon={ArrowDownToLine}
         sideIcons={[Plane, TrainFront]}
         title="No downloads yet"
-        message="Download an episode, or turn on Auto-download for a podcast, to listen without a connection."
+        message="Episodes you download play anywhere, even without a connection."
       />
     </>
   );

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { Icon } from '../../components/Icon';
+import { IconButton } from '../../components/IconButton';
 import { MediaRow } from '../../components/MediaRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -18,6 +18,7 @@ export function FailedFeedRow({ podcastId }) {
   if (podcast === null) {
     return null;
   }
+  const openPodcast = () => navigation.navigate('Podcast', { podcastId });
   const title = podcast.title || podcast.normalizedUrl;
   const { refreshErrorCode } = podcast;
   const status = refreshErrorCode
@@ -36,8 +37,16 @@ export function FailedFeedRow({ podcastId }) {
         </Text>
       }
       label={joinDetails(title, status)}
-      trailing={<Icon icon={ChevronRight} size={18} color="textSecondary" />}
-      onPress={() => navigation.navigate('Podcast', { podcastId })}
+      trailing={
+        <IconButton
+          aria-hidden
+          icon={ChevronRight}
+          iconSize={18}
+          color="textSecondary"
+          onPress={openPodcast}
+        />
+      }
+      onPress={openPodcast}
     />
   );
 }

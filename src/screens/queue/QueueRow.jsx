@@ -7,6 +7,7 @@ import { EpisodeStatusLine } from '../../components/episodes/EpisodeStatusLine';
 import { Icon } from '../../components/Icon';
 import { MediaRow } from '../../components/MediaRow';
 import { SwipeableRow } from '../../components/SwipeableRow';
+import { Text } from '../../components/Text';
 import { useAccessibilityActions } from '../../hooks/useAccessibilityActions';
 import { useEpisodeDescription } from '../../hooks/useEpisodeDescription';
 import { useLayout } from '../../hooks/useLayout';
@@ -24,7 +25,11 @@ const CARD_OVERHANG = 10;
 /** Screen readers skip the handle and use the row's actions. */
 function DragHandle({ onDragStart }) {
   const styles = useStyles();
-  const touch = Gesture.Manual().runOnJS(true).onTouchesDown(onDragStart);
+  // This gesture only reports the touch; the list's own gesture moves the row.
+  const touch = Gesture.Pan()
+    .manualActivation(true)
+    .runOnJS(true)
+    .onBegin(onDragStart);
   return (
     <GestureDetector gesture={touch}>
       <View
@@ -36,6 +41,32 @@ function DragHandle({ onDragStart }) {
         <Icon icon={GripVertical} size={20} color="textSecondary" />
       </View>
     </GestureDetector>
+  );
+}
+
+/** A long podcast title is truncated, so that the time stays visible. */
+function Details({ episode, description }) {
+  const styles = useStyles();
+  const hasStatus = Boolean(description.text || description.downloadText);
+  return (
+    <View style={styles.details}>
+      <Text
+        variant="caption"
+        color="textSecondary"
+        numberOfLines={1}
+        style={styles.podcastTitle}
+      >
+        {episode.podcastTitle}
+      </Text>
+      {hasStatus && (
+        <Text variant="caption" color="textSecondary">
+          ·
+        </Text>
+      )}
+      <View style={styles.status}>
+        <EpisodeStatusLine description={{ ...description, progress: 0 }} />
+      </View>
+    </View>
   );
 }
 
@@ -76,33 +107,28 @@ export const QueueRow = memo(function QueueRowContent({
       onAction={remove}
       isEnabled={!isDragging}
     >
-      <MediaRow
-        artworkSource={episode}
-        title={episode.title}
-        details={
-          <EpisodeStatusLine
-            description={{
-              ...description,
-              text: joinDetails(episode.podcastTitle, description.text),
-              progress: 0,
-            }}
-          />
-        }
-        label={joinDetails(
-          episode.title,
-          episode.podcastTitle,
-          description.spokenText,
-        )}
-        trailing={<DragHandle onDragStart={onDragStart} />}
-        style={[
-          styles.row,
-          { marginHorizontal: gutter - CARD_OVERHANG },
-          isDragging && styles.raised,
-        ]}
-        onPress={() => openEpisodeActions(episode.id)}
-        onLongPress={onDragStart}
-        {...accessibilityProps}
-      />
+      {({ isRevealed }) => (
+        <MediaRow
+          artworkSource={episode}
+          title={episode.title}
+          details={<Details episode={episode} description={description} />}
+          label={joinDetails(
+            episode.title,
+            episode.podcastTitle,
+            description.spokenText,
+          )}
+          trailing={<DragHandle onDragStart={onDragStart} />}
+          style={[
+            styles.row,
+            { marginHorizontal: gutter - CARD_OVERHANG },
+            isDragging && styles.raised,
+          ]}
+          onPress={() => openEpisodeActions(episode.id)}
+          onLongPress={onDragStart}
+          disabled={isRevealed || isDragging}
+          {...accessibilityProps}
+        />
+      )}
     </SwipeableRow>
   );
 });
@@ -110,6 +136,9 @@ export const QueueRow = memo(function QueueRowContent({
 const useStyles = createStylesHook(colors => ({
   row: { paddingLeft: CARD_OVERHANG, borderRadius: radii.input },
   raised: { backgroundColor: colors.surface, boxShadow: shadows.raised },
+  details: { flexDirection: 'row', gap: spacing.xxs },
+  podcastTitle: { flexShrink: 1 },
+  status: { maxWidth: '75%' },
   handle: {
     width: sizes.touchTarget,
     alignSelf: 'stretch',
