@@ -13,6 +13,7 @@ import { createQueueService } from './queue/createQueueService';
 import { createSettingsService } from './settings/createSettingsService';
 import { createDatabase } from './storage/createDatabase';
 import { createStore, slices } from './store/createStore';
+import { networkApi } from './store/networkApi';
 import { storageApi } from './store/storageApi';
 import { createAccountService } from './sync/createAccountService';
 import { createClock } from './sync/createClock';
@@ -77,6 +78,7 @@ export function createServices(platform, config) {
       await service.stop?.();
     }
     store.dispatch(storageApi.util.resetApiState());
+    store.dispatch(networkApi.util.resetApiState());
   }
 
   let starting;
