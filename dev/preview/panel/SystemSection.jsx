@@ -1,14 +1,8 @@
+import { simulateBackgroundFetch } from '../simulateBackgroundFetch';
 import { PanelSection } from './PanelSection';
 
-const BACKGROUND_BUDGET_MS = 25000;
-
 export function SystemSection({ services }) {
-  const { player, links, getTime } = services.platform;
-
-  const runBackgroundRefresh = () =>
-    services.runBackgroundRefresh({
-      deadlineAt: getTime() + BACKGROUND_BUDGET_MS,
-    });
+  const { player, links } = services.platform;
 
   return (
     <PanelSection title="System">
@@ -19,7 +13,9 @@ export function SystemSection({ services }) {
         <button onClick={player.interrupt}>Incoming call</button>
       </div>
       <div className="panel-row">
-        <button onClick={runBackgroundRefresh}>Background refresh</button>
+        <button onClick={() => simulateBackgroundFetch(services)}>
+          Background refresh
+        </button>
         <button onClick={() => location.reload()}>Restart app</button>
       </div>
       <form
