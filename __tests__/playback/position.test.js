@@ -185,6 +185,19 @@ describe('resuming', () => {
     expect(app.player.getSnapshot().positionSec).toBe(628);
   });
 
+  test('a start position past the end is refused and changes nothing', async () => {
+    const app = await createPlayingApp(600);
+
+    await expect(app.play(app.first, { startSec: 7200 })).rejects.toMatchObject(
+      { code: 'pastEnd' },
+    );
+
+    expect(await app.getStored(app.first)).toMatchObject({
+      positionSec: 600,
+      played: false,
+    });
+  });
+
   test('an explicit start position is used exactly', async () => {
     const app = await createPausedApp(600);
 

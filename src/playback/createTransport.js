@@ -1,3 +1,4 @@
+import { createPlaybackError } from './playbackErrors';
 import { getEndPosition } from './playbackRules';
 
 /** The listener's commands. The caller runs each one exclusively. */
@@ -74,6 +75,14 @@ export function createTransport(context) {
     await moveAndSave(targetSec, getDuration());
   }
 
+  /** Notes can hold times of day, and following one must not finish the episode. */
+  async function checkStartPosition(episodeId, startSec) {
+    const { durationSec } = await session.readEpisode(episodeId);
+    if (durationSec && startSec >= durationSec) {
+      throw createPlaybackError('pastEnd');
+    }
+  }
+
   return {
     play,
     pause,
@@ -84,6 +93,9 @@ export function createTransport(context) {
     togglePlay: () => (state.isPlaying() ? pause() : play()),
 
     async playEpisode(episodeId, { startSec } = {}) {
+      if (startSec !== undefined) {
+        await checkStartPosition(episodeId, startSec);
+      }
       if (episodeId !== state.get().episodeId || !state.isPlaying()) {
         await starter.request(episodeId, startSec);
       } else if (startSec !== undefined) {

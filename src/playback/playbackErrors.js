@@ -6,6 +6,7 @@ export const PLAYBACK_MESSAGES = {
   stalled: 'The audio stopped loading.',
   endedEarly: 'The audio stopped before the end.',
   episodeMissing: 'This episode is no longer available.',
+  pastEnd: 'That time is past the end of this episode.',
   queueEmpty: 'Queue is empty.',
 };
 
