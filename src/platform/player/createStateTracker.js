@@ -18,6 +18,8 @@ function toPlayerState(nativeState, playWhenReady) {
   }
 }
 
+const getErrorMessage = ({ error }) => error?.message ?? 'Playback failed';
+
 const toProgress = ({ position, duration, buffered }) => ({
   positionSec: position,
   durationSec: duration,
@@ -69,7 +71,7 @@ export function createStateTracker(emit) {
       return;
     }
     if (nativeState === State.Error) {
-      emit({ type: 'error', message: error?.message ?? 'Playback failed' });
+      emit({ type: 'error', message: getErrorMessage({ error }) });
     }
     setState(toPlayerState(nativeState, playWhenReady));
   }
@@ -92,7 +94,10 @@ export function createStateTracker(emit) {
       pendingPositionSec = state === 'playing' ? null : positionSec;
     },
 
-    /** Drops native events during `callback`, since they may describe the old track. */
+    /**
+     * Drops native events during `callback`, since they may describe the old
+     * track. Rejects if the new track has failed by the end of `callback`.
+     */
     async replaceTrack(startSec, callback) {
       trackNumber += 1;
       isReplacingTrack = true;
@@ -103,10 +108,15 @@ export function createStateTracker(emit) {
       try {
         await callback();
         nativeState = await TrackPlayer.getPlaybackState();
+        if (nativeState.state === State.Error) {
+          throw new Error(getErrorMessage(nativeState));
+        }
       } catch (error) {
-        nativeState = { state: State.Error, error };
+        setState('idle');
+        throw error;
+      } finally {
+        isReplacingTrack = false;
       }
-      isReplacingTrack = false;
       handleNativeState(nativeState);
     },
 
