@@ -68,6 +68,7 @@ describe('document', () => {
   test.each([
     ['whitespace before the declaration', `\n  ${FEED}`],
     ['a BOM', `\ufeff${FEED}`],
+    ['UTF-8 declared as UTF-16', FEED.replace('UTF-8', 'utf-16')],
     ['no RSS version', FEED.replace(' version="2.0"', '')],
     ['a DOCTYPE', FEED.replace('<rss', '<!DOCTYPE rss SYSTEM "a.dtd"><rss')],
     ['output after the root', `${FEED}<div>Cached</div>`],

@@ -31,13 +31,13 @@ export async function splitFeed(text, slicer) {
   let isInItem = false;
   let isComplete = false;
 
-  function cutAtTag({ name, isClosing, start, end }) {
+  function cutAtTag({ name, isClosing, isEmpty, start, end }) {
     if (isComplete || (name === root.name && !isClosing)) {
       return;
     }
     (isInItem ? items : channelParts).push(text.slice(partStart, start));
-    partStart = text.indexOf('>', end) + 1 || text.length;
-    isInItem = !isClosing && text[partStart - 2] !== '/';
+    partStart = end;
+    isInItem = !isClosing && !isEmpty;
     isComplete = name === root.name;
   }
 

@@ -81,6 +81,7 @@ export function createOpmlService(context) {
     checkOpmlSize(file.size);
     const opml = await readOpml(await file.readBytes(), slicer);
     const importId = ++latestImportId;
+    // An earlier import that is still fetching must not overwrite this report.
     const publishProgress = state =>
       importId === latestImportId && publishState(state);
 
@@ -110,11 +111,5 @@ export function createOpmlService(context) {
     });
   }
 
-  /** Hides the report. Feeds that are still loading continue. */
-  function dismissImport() {
-    latestImportId += 1;
-    publishState(INITIAL_IMPORT_STATE);
-  }
-
-  return { importFile, exportSubscriptions, dismissImport };
+  return { importFile, exportSubscriptions };
 }

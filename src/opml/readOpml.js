@@ -14,7 +14,6 @@ import {
 } from '../utils/xml';
 
 const MAX_OPML_BYTES = 10 * 1024 * 1024;
-const REST_OF_TAG = /(?:[^"'>]|"[^"]*"|'[^']*')*>/y;
 
 const parseXml = createXmlParser();
 
@@ -38,16 +37,14 @@ function* scanOutlines(text) {
     if (tag.name === 'opml' && tag.isClosing && depth === 0) {
       return;
     }
-    REST_OF_TAG.lastIndex = tag.end;
-    if (tag.name === 'opml' || !REST_OF_TAG.test(text) || depth > MAX_DEPTH) {
+    if (tag.name === 'opml' || depth > MAX_DEPTH) {
       throw new SyntaxError(`Unexpected <${tag.name}> at index ${tag.start}`);
     }
-    const tagXml = text.slice(tag.start, REST_OF_TAG.lastIndex);
     if (tag.isClosing) {
       depth -= 1;
     } else {
-      depth += tagXml.endsWith('/>') ? 0 : 1;
-      yield tagXml;
+      depth += tag.isEmpty ? 0 : 1;
+      yield text.slice(tag.start, tag.end);
     }
   }
   throw new SyntaxError('</opml> is missing');

@@ -5,7 +5,7 @@ const TRACKING_PREFIXES = [
   /(?:dts\.|www\.)?podtrac\.com\/(?:pts\/)?redirect\.\w+[/?]/,
   /play\.podtrac\.com\/[^/]+\//,
   /(?:chrt\.fm|chtbl\.com)\/track\/[^/]+\//,
-  /(?:pdst\.fm|prfx\.byspotify\.com)\/e\//,
+  /(?:pdst\.fm|prfx\.byspotify\.com|ipfspodcasting\.net)\/e\//,
   /op3\.dev\/e(?:,[^/]*)?\//,
   /pfx\.vpixl\.com\/[^/]+\//,
   /prefix\.up\.audio\/s\//,

@@ -4,10 +4,12 @@ import { XMLParser } from 'fast-xml-parser';
 
 export const MAX_DEPTH = 100;
 const DECLARATION_BYTES = 256;
-const DECLARED_ENCODING = /<\?xml[^>]*\sencoding\s*=\s*["']([^"']+)/i;
+// A declaration that is readable as ASCII is not UTF-16, whatever it says.
+const DECLARED_ENCODING = /<\?xml[^>]*\sencoding\s*=\s*["'](?!utf-16)([^"']+)/i;
 const CONTENT_TYPE_CHARSET = /charset\s*=\s*["']?([\w.:-]+)/i;
 const CDATA_SECTION = /<!\[CDATA\[([^]*?)(?:\]\]>|$)/;
 const ENTITY_DECLARATION = /<!ENTITY\s+[^%\s]/;
+const REST_OF_TAG = /(?:[^"'>]|"[^"]*"|'[^']*'){0,10000}>/y;
 const ATTRIBUTES = ':@';
 const TEXT = '#text';
 
@@ -20,9 +22,14 @@ export function decodeDocument(bytes, contentType = '') {
   return legacyHookDecode(bytes, label);
 }
 
+function findTagEnd(text, fromIndex) {
+  REST_OF_TAG.lastIndex = fromIndex;
+  return REST_OF_TAG.test(text) ? REST_OF_TAG.lastIndex : -1;
+}
+
 /**
- * Yields `{name, isClosing, start, end}` for each tag outside comments and CDATA
- * whose name matches `namePattern`. `end` is the index after the tag's name.
+ * Yields `{name, isClosing, isEmpty, start, end}` for each tag outside comments and CDATA
+ * whose name matches `namePattern`. It ends early at unclosed markup.
  */
 export function* scanTags(text, namePattern, fromIndex = 0) {
   const pattern = new RegExp(
@@ -33,19 +40,21 @@ export function* scanTags(text, namePattern, fromIndex = 0) {
   let match;
   while ((match = pattern.exec(text))) {
     const [, commentStart, , slash, name] = match;
+    const end = name
+      ? findTagEnd(text, pattern.lastIndex)
+      : text.indexOf(commentStart ? '-->' : ']]>', pattern.lastIndex);
+    if (end === -1) {
+      return;
+    }
+    pattern.lastIndex = end;
     if (name) {
       yield {
         name: name.toLowerCase(),
         isClosing: slash === '/',
+        isEmpty: text[end - 2] === '/',
         start: match.index,
-        end: pattern.lastIndex,
+        end,
       };
-    } else {
-      const end = text.indexOf(commentStart ? '-->' : ']]>', pattern.lastIndex);
-      if (end === -1) {
-        return;
-      }
-      pattern.lastIndex = end;
     }
   }
 }
