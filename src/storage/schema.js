@@ -206,3 +206,10 @@ export const keyValues = sqliteTable('key_values', {
   key: text().primaryKey(),
   value: text({ mode: 'json' }).notNull(),
 });
+
+/** Car lists whose rows changed since their file was written. Triggers fill it. */
+export const staleCarLists = sqliteTable('stale_car_lists', {
+  listId: text().primaryKey(),
+  /** Counts changes, so that one made during a write keeps the list stale. */
+  revision: counter(),
+});

@@ -114,6 +114,11 @@ CREATE TABLE `queue_items` (
 	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `stale_car_lists` (
+	`list_id` text PRIMARY KEY NOT NULL,
+	`revision` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `subscriptions` (
 	`feed_key` text PRIMARY KEY NOT NULL,
 	`podcast_id` text NOT NULL,

@@ -78,3 +78,70 @@ CREATE TRIGGER podcast_words_update AFTER UPDATE OF title, author ON podcasts
 WHEN new.title <> old.title OR new.author <> old.author BEGIN
   UPDATE podcast_words SET title = new.title || ' ' || new.author WHERE id = new.id;
 END;
+--> statement-breakpoint
+-- Marks the car lists that show a changed row, so that only those are rebuilt.
+CREATE TRIGGER podcasts_car_insert AFTER INSERT ON podcasts WHEN new.subscribed BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || new.id), ('subscriptions')
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER podcasts_car_delete AFTER DELETE ON podcasts BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || old.id), ('subscriptions')
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER podcasts_car_update AFTER UPDATE OF subscribed, title, author, artwork_path ON podcasts
+WHEN (new.subscribed, new.title, new.author, new.artwork_path) IS NOT (old.subscribed, old.title, old.author, old.artwork_path) BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || new.id), ('subscriptions')
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER podcasts_car_refresh AFTER UPDATE OF last_refreshed_at, refresh_error_code ON podcasts WHEN new.episode_count = 0 BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || new.id)
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER episodes_car_insert AFTER INSERT ON episodes BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || new.podcast_id)
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER episodes_car_delete AFTER DELETE ON episodes BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || old.podcast_id)
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER episodes_car_update AFTER UPDATE OF podcast_id, episode_key, title, published_at, duration_sec, measured_duration_sec ON episodes BEGIN
+  INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || old.podcast_id), ('podcast-' || new.podcast_id)
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER positions_car_insert AFTER INSERT ON positions BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE episode_key = new.episode_key
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER positions_car_delete AFTER DELETE ON positions BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE episode_key = old.episode_key
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER positions_car_update AFTER UPDATE OF position_sec, played ON positions BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE episode_key = new.episode_key
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER downloads_car_insert AFTER INSERT ON downloads BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE id = new.episode_id
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER downloads_car_delete AFTER DELETE ON downloads BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE id = old.episode_id
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
+--> statement-breakpoint
+CREATE TRIGGER downloads_car_update AFTER UPDATE OF state ON downloads BEGIN
+  INSERT INTO stale_car_lists (list_id) SELECT 'podcast-' || podcast_id FROM episodes WHERE id = new.episode_id
+  ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
+END;
