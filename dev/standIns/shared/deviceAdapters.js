@@ -115,17 +115,25 @@ export function createLinks(initialUrl = null) {
 export function createCar() {
   const connection = createEmitter();
   const listChanges = createEmitter();
+  const errors = createEmitter();
   const notifiedListIds = [];
+  const shownErrors = [];
   return {
     notifyListsChanged(listIds) {
       notifiedListIds.push(listIds);
       listChanges.emit(listIds);
     },
+    showError(message) {
+      shownErrors.push(message);
+      errors.emit(message);
+    },
     subscribe: connection.subscribe,
 
     setConnected: isConnected => connection.emit({ isConnected }),
     subscribeToListChanges: listChanges.subscribe,
+    subscribeToErrors: errors.subscribe,
     notifiedListIds,
+    shownErrors,
   };
 }
 
