@@ -120,3 +120,26 @@ test.describe('with three queued episodes', () => {
     await expectQueue(page, TITLES);
   });
 });
+
+test('a row far down a scrolled queue of 500 is dropped where it is dragged', async ({
+  device,
+  page,
+}) => {
+  await device.subscribe('daily-tide');
+  await device.querySql(
+    'insert into queue_items select id, -published_at from episodes where title like ? order by published_at desc limit 500',
+    ['No. %'],
+  );
+  await openTab(page, 'Queue');
+  const row = getRow(page, 'No. 3970: .*');
+  await getHandles(page).first().hover();
+  await page.mouse.wheel(0, 26 * ROW_HEIGHT);
+
+  await dragBy(row.locator('..').getByTestId('drag-handle'), {
+    y: 2 * ROW_HEIGHT,
+  });
+
+  await expect(
+    page.getByRole('button', { name: /^No. 39(68|69|70):/ }),
+  ).toHaveText([/3969/, /3968/, /3970/]);
+});

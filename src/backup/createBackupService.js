@@ -57,9 +57,10 @@ export function createBackupService(context) {
   const tasks = createBackgroundTasks(context.reportError);
   let unsubscribe;
 
-  async function settleQueue() {
+  async function settleQueue(podcastId) {
     const isChanged = await database.transaction(tx =>
       settlePendingEntries(tx, {
+        podcastId,
         now: platform.getTime(),
         loadedEpisodeId: context.playback.getLoadedEpisodeId(),
       }),
@@ -114,7 +115,7 @@ export function createBackupService(context) {
   return {
     start() {
       unsubscribe = subscribeToEvents(events, {
-        podcastRefreshed: () => tasks.add(settleQueue()),
+        podcastRefreshed: ({ podcastId }) => tasks.add(settleQueue(podcastId)),
         refreshFinished: () => tasks.add(settleQueue()),
         networkChanged: () => tasks.add(refreshPendingFeeds()),
       });

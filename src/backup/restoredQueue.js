@@ -68,8 +68,14 @@ function insertBefore(queue, episodeId, laterEntries) {
   return insertIds(queue, [episodeId], index);
 }
 
-/** Queues the pending entries whose episodes are stored. Returns whether any was queued. */
-export async function settlePendingEntries(tx, { now, loadedEpisodeId }) {
+/**
+ * Queues the pending entries whose episodes are stored, only those of
+ * `podcastId` if it is given. Returns whether any was queued.
+ */
+export async function settlePendingEntries(
+  tx,
+  { now, loadedEpisodeId, podcastId },
+) {
   const entries = await readEntries(tx);
   if (entries.length === 0) {
     return false;
@@ -77,7 +83,7 @@ export async function settlePendingEntries(tx, { now, loadedEpisodeId }) {
   const storedQueue = await listQueuedIds(tx);
   let queue = storedQueue;
   for (const [index, entry] of entries.entries()) {
-    if (!isPending(entry)) {
+    if (!isPending(entry) || (podcastId && entry.podcastId !== podcastId)) {
       continue;
     }
     const { episodeId, isSettled } = await resolveEntry(tx, entry, now);

@@ -19,17 +19,24 @@ function describeBackup({ exportedAt, subscriptions, queue }) {
 
 /** Returns the actions that read and write OPML and backup files. None of them rejects. */
 export function useLibraryFiles() {
-  const { backup, opml, platform } = useServices();
+  const { backup, opml, platform, store } = useServices();
   const navigation = useNavigation();
   const { confirm, showToast } = useOverlays();
   const runAction = useRunAction();
 
   async function importOpml(openedFile) {
     const file = openedFile ?? (await platform.documents.pickFile());
-    if (file) {
-      await opml.importFile(file);
-      navigation.navigate('Import');
+    if (!file) {
+      return;
     }
+    // The screen opens once the file is valid, since saving it can take seconds.
+    const unsubscribe = store.subscribe(() => {
+      if (store.getState().opmlImport.status === 'saving') {
+        unsubscribe();
+        navigation.navigate('Import');
+      }
+    });
+    await opml.importFile(file).finally(unsubscribe);
   }
 
   async function restoreBackup() {

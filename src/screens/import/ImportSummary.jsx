@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Rss from 'lucide-react-native/icons/rss';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
@@ -11,7 +12,7 @@ import { createStylesHook } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 
-function describeImport({ status, addedCount, fetchedCount, failures }) {
+function describeFetching({ status, addedCount, fetchedCount, failures }) {
   if (addedCount === 0) {
     return { icon: Check, text: 'This file has no new podcasts.' };
   }
@@ -32,17 +33,38 @@ function describeImport({ status, addedCount, fetchedCount, failures }) {
   };
 }
 
+function describeImport(state) {
+  if (state.status === 'saving') {
+    return {
+      icon: Rss,
+      title: 'Adding podcasts…',
+      text: 'This takes a moment.',
+    };
+  }
+  if (state.status === 'idle') {
+    return {
+      icon: CircleAlert,
+      title: 'The import stopped',
+      text: 'Import the file again to add the rest.',
+    };
+  }
+  return {
+    title: `Added ${state.addedCount}, skipped ${state.skippedCount}.`,
+    ...describeFetching(state),
+  };
+}
+
 export function ImportSummary() {
   const styles = useStyles();
   const state = useSelector(({ opmlImport }) => opmlImport);
-  const { icon, text, progress } = describeImport(state);
+  const { icon, title, text, progress } = describeImport(state);
   return (
     <Card style={styles.card}>
       <View style={styles.badge}>
         <Icon icon={icon} size={26} color="accent" />
       </View>
       <Text role="alert" variant="section" style={styles.text}>
-        {`Added ${state.addedCount}, skipped ${state.skippedCount}.`}
+        {title}
       </Text>
       <Text variant="paragraph" color="textSecondary" style={styles.text}>
         {text}
