@@ -137,3 +137,22 @@ test('a late subscriber gets the connection and then the disconnection', async (
   carPlay.setConnected(false);
   expect(states).toEqual([true, false]);
 });
+
+test('an error is presented as an alert', async () => {
+  const { carPlay, platform } = await setUpConnectedCar();
+  await platform.car.showError('No connection.');
+  expect(carPlay.getAlertText()).toBe('No connection.');
+});
+
+test("an alert's button dismisses it", async () => {
+  const { carPlay, platform } = await setUpConnectedCar();
+  await platform.car.showError('No connection.');
+  carPlay.pressAlertButton();
+  expect(carPlay.getAlertText()).toBeUndefined();
+});
+
+test('an error with no car connected presents nothing', async () => {
+  const { carPlay, platform } = setUpCar();
+  await platform.car.showError('No connection.');
+  expect(carPlay.getAlertText()).toBeUndefined();
+});

@@ -131,6 +131,25 @@ describe('lifecycle', () => {
 });
 
 describe('Android car', () => {
+  test('changed list ids reach the media service', async () => {
+    const { car, trackPlayer } = setUpPlatform();
+    await car.notifyListsChanged(['queue']);
+    expect(trackPlayer.getSnapshot().options.android.changedListIds).toEqual([
+      'queue',
+    ]);
+  });
+
+  test('an error message is sent once, not with later options', async () => {
+    const { car, modules } = setUpPlatform();
+    await car.showError('No connection.');
+    await car.notifyListsChanged(['queue']);
+    const { calls } = modules.TrackPlayer.updateOptions.mock;
+    expect(calls.map(([options]) => options.android.errorMessage)).toEqual([
+      'No connection.',
+      undefined,
+    ]);
+  });
+
   test('the initial "not connected" is not a disconnection', () => {
     const { car, emit } = setUpPlatform();
     const states = [];

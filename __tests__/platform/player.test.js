@@ -226,7 +226,7 @@ describe('options', () => {
     const { player, trackPlayer } = setUpPlayer();
     await player.configure(SETTINGS);
     const { options } = trackPlayer.getSnapshot();
-    await player.notifyListsChanged(['queue']);
+    await player.sendCarUpdate({ changedListIds: ['queue'] });
     expect(trackPlayer.getSnapshot().options).toEqual({
       ...options,
       android: { ...options.android, changedListIds: ['queue'] },

@@ -6,6 +6,7 @@ const MAXIMUM_ITEM_COUNT = 12;
 export function createCarPlayMock({ emit, isConnected }) {
   const templates = new Map();
   let stack = [];
+  let alertId = null;
 
   const module = createNativeModule({
     checkForConnection: () =>
@@ -18,6 +19,8 @@ export function createCarPlayMock({ emit, isConnected }) {
     getMaximumListItemCount: async () => MAXIMUM_ITEM_COUNT,
     setRootTemplate: id => (stack = [id]),
     pushTemplate: id => stack.push(id),
+    presentTemplate: id => (alertId = id),
+    dismissTemplate: () => (alertId = null),
     reactToSelectedResult: jest.fn(),
   });
 
@@ -29,6 +32,9 @@ export function createCarPlayMock({ emit, isConnected }) {
     getRows: id => templates.get(id)?.sections[0]?.items ?? [],
     getTabTitles: () =>
       templates.get(stack[0])?.templates.map(tab => tab.config.tabTitle),
+    getAlertText: () => templates.get(alertId)?.titleVariants[0],
+    pressAlertButton: () =>
+      emit('actionButtonPressed', { templateId: alertId }),
     selectRow: (templateId, index) =>
       emit('didSelectListItem', { templateId, index }),
     setConnected(value) {

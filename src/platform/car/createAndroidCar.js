@@ -11,7 +11,11 @@ export function createAndroidCar(player) {
   NativeModules.CarConnection.startObserving();
 
   return {
-    notifyListsChanged: player.notifyListsChanged,
+    notifyListsChanged: changedListIds =>
+      player.sendCarUpdate({ changedListIds }),
+    // The phone shows the same failure, so an undelivered message needs no report.
+    showError: errorMessage =>
+      player.sendCarUpdate({ errorMessage }).catch(() => {}),
     subscribe: connection.subscribe,
   };
 }

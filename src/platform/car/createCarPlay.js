@@ -1,5 +1,6 @@
 import { Mutex } from 'async-mutex';
 import {
+  AlertTemplate,
   CarPlay,
   NowPlayingTemplate,
   TabBarTemplate,
@@ -7,11 +8,19 @@ import {
 import { createCarPlayList, readList } from './createCarPlayList';
 import { createConnectionChannel } from './createConnectionChannel';
 
+const createAlert = message =>
+  new AlertTemplate({
+    titleVariants: [message],
+    actions: [{ id: 'dismiss', title: 'OK' }],
+    onActionButtonPressed: () => CarPlay.dismissTemplate(),
+  });
+
 /** Shows the list files as CarPlay templates, which are reused: their listeners are never removed. */
 export function createCarPlay(player) {
   const connection = createConnectionChannel();
   const mutex = new Mutex();
   const listsById = new Map();
+  const alertsByMessage = new Map();
   let nowPlaying;
   let tabBar;
   let isRootShown = false;
@@ -61,6 +70,13 @@ export function createCarPlay(player) {
     }
   }
 
+  function presentAlert(message) {
+    if (!alertsByMessage.has(message)) {
+      alertsByMessage.set(message, createAlert(message));
+    }
+    CarPlay.presentTemplate(alertsByMessage.get(message));
+  }
+
   function handleConnect() {
     connection.setConnected(true);
     runUpdate(showRoot);
@@ -78,6 +94,7 @@ export function createCarPlay(player) {
   return {
     notifyListsChanged: listIds =>
       runUpdate(() => (isRootShown ? reloadLists(listIds) : showRoot())),
+    showError: message => runUpdate(() => presentAlert(message)),
     subscribe: connection.subscribe,
   };
 }

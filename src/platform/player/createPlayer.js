@@ -70,8 +70,8 @@ export function createPlayer() {
 
     // The car adapters share the player's media session.
     emitRemoteCommand,
-    notifyListsChanged: serialize(listIds =>
-      TrackPlayer.updateOptions(getUpdateOptions(settings, listIds)),
+    sendCarUpdate: serialize(carUpdate =>
+      TrackPlayer.updateOptions(getUpdateOptions(settings, carUpdate)),
     ),
   };
 }

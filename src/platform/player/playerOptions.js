@@ -23,8 +23,11 @@ const BUTTON_CAPABILITIES = [
   Capability.SkipToNext,
 ];
 
-/** Returns every option, because Android resets the omitted ones. */
-export function getUpdateOptions(settings, changedListIds = []) {
+/**
+ * Returns every option, because Android resets the omitted ones. `carUpdate`
+ * holds the patch's one-time options, `changedListIds` and `errorMessage`.
+ */
+export function getUpdateOptions(settings, carUpdate) {
   return {
     // Previous has no button, but steering wheels and headsets send it.
     capabilities: [...BUTTON_CAPABILITIES, Capability.SkipToPrevious],
@@ -35,7 +38,7 @@ export function getUpdateOptions(settings, changedListIds = []) {
     android: {
       appKilledPlaybackBehavior: AppKilledPlaybackBehavior.ContinuePlayback,
       androidSkipSilence: Boolean(settings.skipSilence),
-      changedListIds,
+      ...carUpdate,
     },
   };
 }
