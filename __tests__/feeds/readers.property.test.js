@@ -72,6 +72,11 @@ describe('feeds', () => {
     await expect(parseFeed(xml)).rejects.toMatchObject({ code: 'malformed' });
   });
 
+  test('100,000 unclosed tags are refused', async () => {
+    const xml = `<rss>${'<item '.repeat(1e5)}`;
+    await expect(parseFeed(xml)).rejects.toMatchObject({ code: 'truncated' });
+  });
+
   test('100,000 nested elements are refused', async () => {
     const xml = buildFeed([], '<a>'.repeat(1e5) + '</a>'.repeat(1e5));
     await expect(parseFeed(xml)).rejects.toMatchObject({ code: 'malformed' });

@@ -123,6 +123,14 @@ describe('storing', () => {
     expect(await readTitles()).toEqual([5, 4, 3, 2].map(n => `Episode ${n}`));
   });
 
+  test('a dropped episode that has just started playing remains', async () => {
+    const { app, publish, readEpisodes } = await subscribeToFeed(buildItems(2));
+    const [, playing] = await readEpisodes();
+    await app.playback.playEpisode(playing.id);
+    await publish([buildItem(2)]);
+    expect(await readEpisodes()).toHaveLength(2);
+  });
+
   test('screens are told of the first episodes before the rest is stored', async () => {
     const { app, refresh, readPodcast } = await addPodcast({
       body: buildFeed(buildItems(300)),

@@ -18,9 +18,9 @@ const INSERT_BATCH_SIZE = 15;
 const UPDATE_BATCH_SIZE = 4;
 const DELETE_BATCH_SIZE = 20;
 
-function toColumns(entry, baseUrl) {
-  const { sourceId, contentHash, itemXml, episode, isParsed } = entry;
-  const { guid, ...fields } = isParsed ? episode : parseItem(itemXml, baseUrl);
+function toColumns(entry, feed) {
+  const { sourceId, contentHash, item, episode, isParsed } = entry;
+  const { guid, ...fields } = isParsed ? episode : parseItem(feed, item);
   // Publishers write 0 for an unknown duration.
   const durationSec = fields.durationSec || null;
   return { ...fields, durationSec, sourceId, contentHash };
@@ -67,7 +67,7 @@ export function createEpisodeWriter(context) {
 
   function addEpisodes(podcastId, feed, entries, canBeNew) {
     function toRow(podcast, entry) {
-      const columns = toColumns(entry, feed.baseUrl);
+      const columns = toColumns(entry, feed);
       const { publishedAt } = columns;
       return {
         ...columns,
@@ -96,11 +96,25 @@ export function createEpisodeWriter(context) {
       UPDATE_BATCH_SIZE,
       async (tx, podcast, batch) => {
         for (const { entry, stored } of batch) {
-          const columns = toColumns(entry, feed.baseUrl);
+          const columns = toColumns(entry, feed);
           columns.publishedAt ??= stored.publishedAt;
           await updateEpisode(tx, podcast, stored, columns);
         }
       },
+    );
+
+  /** Keeps the episode in the player, which has no position in its first seconds. */
+  const deleteEpisodes = (podcastId, episodeIds) =>
+    writeInBatches(
+      podcastId,
+      episodeIds,
+      DELETE_BATCH_SIZE,
+      (tx, podcast, batch) =>
+        deleteDroppedEpisodes(
+          tx,
+          podcast,
+          batch.filter(id => id !== context.getLoadedEpisodeId()),
+        ),
     );
 
   /** Adds the episodes that are not stored yet, and returns their count. */
@@ -141,12 +155,7 @@ export function createEpisodeWriter(context) {
       additions,
       ({ title }) => !republishedTitles.has(title),
     );
-    await writeInBatches(
-      podcast.id,
-      droppedIds,
-      DELETE_BATCH_SIZE,
-      deleteDroppedEpisodes,
-    );
+    await deleteEpisodes(podcast.id, droppedIds);
     return { hasKnownEpisode: additions.length < entries.length };
   }
 

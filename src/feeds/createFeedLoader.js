@@ -57,9 +57,9 @@ export function createFeedLoader({ platform, network, slicer, signal }) {
   }
 
   async function requireEpisode(loaded) {
-    for (const itemXml of loaded.feed?.items ?? []) {
+    for (const item of loaded.feed?.items ?? []) {
       await slicer.yieldIfDue();
-      if (parseItem(itemXml, loaded.feed.baseUrl)) {
+      if (parseItem(loaded.feed, item)) {
         return loaded;
       }
     }

@@ -32,12 +32,14 @@ export function createFeedService(context) {
   const slicer = createTimeSlicer();
   const credentialStore = createCredentialStore(context);
   const invalidator = createThrottledInvalidator(context.invalidateTags);
+  let loadedEpisodeId = null;
   const feedContext = {
     ...context,
     signal: stopController.signal,
     slicer,
     credentialStore,
     invalidator,
+    getLoadedEpisodeId: () => loadedEpisodeId,
     onEpisodesChanged: () => invalidator.invalidate(['Podcasts', 'Episodes']),
   };
   const updater = createPodcastUpdater(feedContext);
@@ -91,6 +93,10 @@ export function createFeedService(context) {
     }
   }
 
+  function handlePlaybackChange({ episodeId }) {
+    loadedEpisodeId = episodeId;
+  }
+
   function handleSubscriptionsChange({ source }) {
     if (source === 'sync' || source === 'restore') {
       refreshStaleFeeds();
@@ -103,6 +109,7 @@ export function createFeedService(context) {
       unsubscribeFromLifecycle = platform.lifecycle.subscribe(
         handleLifecycleChange,
       );
+      events.on('playbackChanged', handlePlaybackChange);
       events.on('networkChanged', refreshStaleFeeds);
       events.on('subscriptionsChanged', handleSubscriptionsChange);
       refreshStaleFeeds();
@@ -112,6 +119,7 @@ export function createFeedService(context) {
       stopController.abort();
       invalidator.stop();
       unsubscribeFromLifecycle?.();
+      events.off('playbackChanged', handlePlaybackChange);
       events.off('networkChanged', refreshStaleFeeds);
       events.off('subscriptionsChanged', handleSubscriptionsChange);
     },

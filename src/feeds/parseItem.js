@@ -102,8 +102,8 @@ function readEmbeddedChapters(elements) {
 }
 
 /** Reads an RSS item or an Atom entry. Returns null if it has no audio. */
-export function parseItem(itemXml, baseUrl) {
-  const elements = parseElements(itemXml);
+export function parseItem({ text, baseUrl }, { start, end }) {
+  const elements = parseElements(text.slice(start, end));
   const enclosure = findEnclosure(elements, baseUrl);
   if (!enclosure) {
     return null;

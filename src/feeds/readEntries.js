@@ -8,19 +8,17 @@ function recallEpisode({ sourceId, audioUrl, title, publishedAt }) {
 
 /**
  * Returns the feed's distinct episodes in document order, each as
- * `{index, sourceId, contentHash, itemXml, episode, isParsed}`. An item whose
+ * `{index, sourceId, contentHash, item, episode, isParsed}`. An item whose
  * fingerprint is in `storedByHash` is not parsed.
  */
 export async function readEntries(feed, storedByHash, slicer) {
   const entries = [];
   const audioUrlsByGuid = new Map();
 
-  await slicer.forEach(feed.items, itemXml => {
-    const contentHash = createFingerprint(itemXml);
+  await slicer.forEach(feed.items, item => {
+    const contentHash = createFingerprint(feed.text, item);
     const stored = storedByHash.get(contentHash);
-    const episode = stored
-      ? recallEpisode(stored)
-      : parseItem(itemXml, feed.baseUrl);
+    const episode = stored ? recallEpisode(stored) : parseItem(feed, item);
     if (!episode) {
       return;
     }
@@ -32,7 +30,7 @@ export async function readEntries(feed, storedByHash, slicer) {
         index: entries.length,
         sourceId: guid,
         contentHash,
-        itemXml,
+        item,
         episode,
         isParsed: !stored,
       });

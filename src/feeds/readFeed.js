@@ -17,7 +17,7 @@ function decodeFeed(bytes, contentType) {
 }
 
 /**
- * Returns `{channel, items, baseUrl}`. Each item is unparsed XML for
+ * Returns `{channel, text, items, baseUrl}`. Each item is a range of `text` for
  * `parseItem`. Rejects with an AppError unless `bytes` is a complete feed.
  */
 export async function readFeed({ bytes, contentType, url }, slicer) {
@@ -26,5 +26,5 @@ export async function readFeed({ bytes, contentType, url }, slicer) {
   await slicer.yieldIfDue();
   const { channelXml, items } = await splitFeed(text, slicer);
   await slicer.yieldIfDue();
-  return { channel: parseChannel(channelXml, url), items, baseUrl: url };
+  return { channel: parseChannel(channelXml, url), text, items, baseUrl: url };
 }

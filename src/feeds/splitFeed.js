@@ -19,7 +19,7 @@ function findFeedRoot(text) {
 }
 
 /**
- * Cuts a feed into the XML inside each item and the XML around the items, so
+ * Returns the `{start, end}` of each item's content and the XML around them, so
  * that items can be parsed one at a time, or not at all if they are unchanged.
  */
 export async function splitFeed(text, slicer) {
@@ -35,7 +35,11 @@ export async function splitFeed(text, slicer) {
     if (isComplete || (name === root.name && !isClosing)) {
       return;
     }
-    (isInItem ? items : channelParts).push(text.slice(partStart, start));
+    if (isInItem) {
+      items.push({ start: partStart, end: start });
+    } else {
+      channelParts.push(text.slice(partStart, start));
+    }
     partStart = end;
     isInItem = !isClosing && !isEmpty;
     isComplete = name === root.name;

@@ -1,4 +1,4 @@
-const SLICE_MS = 4;
+const SLICE_MS = 3;
 
 /**
  * Splits long work into short tasks, so that touches and frames are handled in
