@@ -19,7 +19,6 @@ export function PlayerNotices() {
       {undoPositionSec !== null && (
         <Button
           isSmall
-          variant="secondary"
           icon={Undo2}
           label={`Back to ${formatClockTime(undoPositionSec)}`}
           style={styles.undoButton}

@@ -11,7 +11,8 @@ import { shadows } from '../../theme/tokens';
 import { PlayerContent } from './PlayerContent';
 import { useSlideTransition } from './useSlideTransition';
 
-const BACKDROP_INTENSITY = { dark: 0.5, light: 0.34 };
+// Any stronger, and white or black artwork would take text below a contrast of 4.5.
+const BACKDROP_INTENSITY = { dark: 0.38, light: 0.28 };
 
 function PlayerPanel({ isOpen, onClose, onClosed }) {
   const styles = useStyles();
