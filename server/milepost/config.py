@@ -3,6 +3,7 @@
 from collections.abc import Mapping
 from typing import Any
 
+import click
 import limits
 from sqlalchemy import URL, make_url
 from sqlalchemy.exc import ArgumentError
@@ -51,8 +52,8 @@ DEFAULT_CONFIG: dict[str, Any] = {
 }
 
 
-class ConfigError(SystemExit):
-    """Stops start-up with a message, and no traceback, that names the invalid setting."""
+class ConfigError(click.ClickException):
+    """Names an invalid setting. The flask command prints it without a traceback."""
 
 
 def load_config(environ: Mapping[str, str]) -> dict[str, Any]:

@@ -26,6 +26,7 @@ body {
     1rem/1.5 system-ui,
     sans-serif;
   text-align: center;
+  text-wrap: balance;
 }
 
 main {
