@@ -124,6 +124,16 @@ export function createEpisodeStarter(context) {
     loadAndPlay,
     canSwitchToFile,
 
+    /** A car shows Now Playing, and sends commands, only once a track is loaded. */
+    async loadPaused() {
+      const { status, positionSec, speed } = state.get();
+      if (status === 'paused' && !loader.getTrack()) {
+        const episode = await session.refreshEpisode();
+        loader.resetFailures();
+        await loader.load(episode, { startSec: positionSec, rate: speed });
+      }
+    },
+
     async requestNext() {
       const next = (await findPlayableNext()) ?? (await findNext(false));
       if (!next) {

@@ -58,7 +58,7 @@ async function applyNetworkState({ state, session, starter }, { isConnected }) {
 /** Keeps playback in step with the rest of the app. Returns an unsubscribe function. */
 export function followAppChanges(context) {
   const { platform, events, reportError, runExclusive } = context;
-  const { state, session, recorder, transport } = context;
+  const { state, session, recorder, starter, transport } = context;
 
   const schedule = task => runExclusive(task).catch(reportError);
 
@@ -95,8 +95,8 @@ export function followAppChanges(context) {
   const unsubscribeFromLifecycle = platform.lifecycle.subscribe(
     isForeground => !isForeground && schedule(session.saveProgress),
   );
-  const unsubscribeFromCar = platform.car.subscribe(
-    ({ isConnected }) => !isConnected && schedule(transport.pause),
+  const unsubscribeFromCar = platform.car.subscribe(({ isConnected }) =>
+    schedule(isConnected ? starter.loadPaused : transport.pause),
   );
 
   return () => {
