@@ -1,7 +1,7 @@
 import { getEpisodeDetails } from '../../src/storage/episodeSummaries';
 import { insertEpisodes as storeEpisodes } from '../../src/storage/feedEpisodes';
 import { listOutboxRecords } from '../../src/storage/outbox';
-import { getPodcast } from '../../src/storage/podcasts';
+import { getPodcast, updatePodcast } from '../../src/storage/podcasts';
 import { mergePositions, writePositions } from '../../src/storage/positions';
 import { episodes, podcasts, queueItems } from '../../src/storage/schema';
 import {
@@ -177,5 +177,15 @@ describe('a podcast with two keys', () => {
       positionSec: 60,
       isQueued: true,
     });
+  });
+
+  test('keeps its subscription and preferences when a previewed podcast moves onto its URL', async () => {
+    const preferences = { autoDownload: true, speed: 1.5 };
+    await updatePodcast(db, podcast.id, preferences);
+    const previewed = await insertPodcast(db, { subscribed: false });
+    await moveSubscription(db, previewed.id, FEED_URL);
+    expect(await db.select().from(podcasts)).toMatchObject([
+      { ...preferences, subscribed: true, feedKey: LOCAL_KEY },
+    ]);
   });
 });

@@ -6,6 +6,7 @@ import { eq, inArray, sql } from 'drizzle-orm';
 import { createEpisodeKey } from '../utils/keys';
 import { selectInChunks, writeInChunks } from './batches';
 import { pairEpisodes } from './pairEpisodes';
+import { getPodcast, updatePodcast } from './podcasts';
 import { copyPositions } from './positions';
 import {
   downloads,
@@ -15,6 +16,17 @@ import {
   queueItems,
   subscriptions,
 } from './schema';
+
+/** The default of each is falsy. */
+const PREFERENCE_NAMES = [
+  'autoDownload',
+  'downloadLimit',
+  'autoQueue',
+  'speed',
+  'skipIntroSec',
+  'skipOutroSec',
+  'isOldestFirst',
+];
 
 const EPISODE_IDENTITY = {
   id: episodes.id,
@@ -97,7 +109,7 @@ export async function rekeyPodcast(tx, podcast) {
     tx,
     podcast.id,
   );
-  await tx.update(podcasts).set({ feedKey }).where(eq(podcasts.id, podcast.id));
+  await updatePodcast(tx, podcast.id, { feedKey });
 
   const aliases = [];
   for (const stored of await listEpisodeIdentities(tx, podcast.id)) {
@@ -126,8 +138,18 @@ async function mergeEpisodes(tx, episode, duplicate) {
   await addAliases(tx, [{ aliasKey: duplicate.episodeKey, episode }]);
 }
 
-/** Deletes the podcast `duplicateId`, and gives its keys and episodes to `podcast`. */
+async function mergePreferences(tx, podcast, duplicateId) {
+  const duplicate = await getPodcast(tx, duplicateId);
+  const preferences = PREFERENCE_NAMES.map(name => [
+    name,
+    podcast[name] || duplicate[name],
+  ]);
+  await updatePodcast(tx, podcast.id, Object.fromEntries(preferences));
+}
+
+/** Deletes the podcast `duplicateId`, and gives its state to `podcast`. */
 export async function mergePodcasts(tx, podcast, duplicateId) {
+  await mergePreferences(tx, podcast, duplicateId);
   const pairs = pairEpisodes(
     await listEpisodeIdentities(tx, podcast.id),
     await listEpisodeIdentities(tx, duplicateId),
