@@ -1,6 +1,7 @@
 import mitt from 'mitt';
 import { createApiClient } from './api/createApiClient';
 import { createBackupService } from './backup/createBackupService';
+import { createCarService } from './car/createCarService';
 import { createArtworkCache } from './downloads/createArtworkCache';
 import { createDownloadService } from './downloads/createDownloadService';
 import { runBackgroundRefresh } from './downloads/runBackgroundRefresh';
@@ -65,6 +66,7 @@ export function createServices(platform, config) {
   addService('downloads', createDownloadService, slices.downloads);
   addService('opml', createOpmlService, slices.opmlImport);
   addService('backup', createBackupService);
+  addService('car', context => createCarService({ ...context, store }));
 
   let startedCount = 0;
   async function startRemaining() {

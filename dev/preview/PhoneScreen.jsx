@@ -6,10 +6,12 @@ import {
 } from 'react-native-safe-area-context';
 import { App } from '../../App';
 
-const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const CAR_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Supplies a phone's safe area, where the browser would report none. */
 export function PhoneScreen({ services }) {
+  const insets = services.config.isAutomotive ? CAR_INSETS : PHONE_INSETS;
   const [frame, setFrame] = useState(null);
   const updateFrame = ({ nativeEvent: { layout } }) =>
     setFrame({ x: 0, y: 0, width: layout.width, height: layout.height });
@@ -18,7 +20,7 @@ export function PhoneScreen({ services }) {
     <View style={styles.screen} onLayout={updateFrame}>
       {frame && (
         <SafeAreaFrameContext value={frame}>
-          <SafeAreaInsetsContext value={INSETS}>
+          <SafeAreaInsetsContext value={insets}>
             <App services={services} />
           </SafeAreaInsetsContext>
         </SafeAreaFrameContext>

@@ -1,3 +1,4 @@
+import { CarSimulator, SetupDisplay } from '../carSimulator/CarSimulator';
 import { ControlPanel } from './panel/ControlPanel';
 import { PhoneFrame } from './PhoneFrame';
 import { PhoneScreen } from './PhoneScreen';
@@ -10,7 +11,12 @@ export function Preview({ services, switches, options }) {
   return (
     <div className="workbench">
       <ControlPanel services={services} switches={switches} options={options} />
-      <PhoneFrame switches={switches}>{screen}</PhoneFrame>
+      {options.isAutomotive ? (
+        <SetupDisplay>{screen}</SetupDisplay>
+      ) : (
+        <PhoneFrame switches={switches}>{screen}</PhoneFrame>
+      )}
+      <CarSimulator platform={services.platform} />
     </div>
   );
 }

@@ -4,7 +4,9 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
+import { useServices } from '../hooks/useServices';
 import { OverlayProvider } from '../overlays/OverlayProvider';
+import { SetupNavigator } from '../screens/automotive/SetupNavigator';
 import { useColors } from '../theme/ThemeContext';
 import { IncomingLinks } from './IncomingLinks';
 import { TabNavigator } from './TabNavigator';
@@ -15,15 +17,20 @@ function createNavigationTheme({ isDark, background }) {
 }
 
 export function AppNavigator() {
+  const { isAutomotive } = useServices().config;
   const colors = useColors();
   const theme = useMemo(() => createNavigationTheme(colors), [colors]);
   const [isReady, setIsReady] = useState(false);
   return (
     <NavigationContainer theme={theme} onReady={() => setIsReady(true)}>
-      <OverlayProvider>
-        <TabNavigator />
-        {isReady && <IncomingLinks />}
-      </OverlayProvider>
+      {isAutomotive ? (
+        <SetupNavigator />
+      ) : (
+        <OverlayProvider>
+          <TabNavigator />
+          {isReady && <IncomingLinks />}
+        </OverlayProvider>
+      )}
     </NavigationContainer>
   );
 }

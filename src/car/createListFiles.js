@@ -1,0 +1,31 @@
+const getListPath = listId => `car/${listId}.json`;
+
+/** The files that the native readers serve to the car. */
+export function createListFiles(files) {
+  /** Spares reading back the lists that are compared on every update. */
+  const cachedTexts = new Map([
+    ['queue', undefined],
+    ['downloads', undefined],
+  ]);
+
+  const exists = listId => files.exists(getListPath(listId));
+
+  const readText = async listId =>
+    (await exists(listId)) ? files.readText(getListPath(listId)) : null;
+
+  /** Writes `list`, or removes the file if it is null. Returns whether the file changed. */
+  async function save(listId, list) {
+    const text = list && JSON.stringify(list);
+    const previousText = cachedTexts.get(listId) ?? (await readText(listId));
+    if (text !== previousText) {
+      const path = getListPath(listId);
+      await (text ? files.writeText(path, text) : files.remove(path));
+    }
+    if (cachedTexts.has(listId)) {
+      cachedTexts.set(listId, text);
+    }
+    return text !== previousText;
+  }
+
+  return { exists, save };
+}
