@@ -4,8 +4,8 @@ const MULTIPLIER = 0x5bd1e995;
 
 /**
  * Returns a short value that changes when `text` does between `start` and `end`.
- * It covers every item of every refresh,
- * where a cryptographic hash would cost more than parsing.
+ * It covers every item of every refresh, where a cryptographic hash would cost
+ * more than parsing.
  */
 export function createFingerprint(text, { start, end }) {
   // Characters are mixed in pairs, so an odd length leaves the first as the seed.
