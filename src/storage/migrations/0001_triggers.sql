@@ -91,7 +91,8 @@ CREATE TRIGGER podcasts_car_delete AFTER DELETE ON podcasts BEGIN
 END;
 --> statement-breakpoint
 CREATE TRIGGER podcasts_car_update AFTER UPDATE OF subscribed, title, author, artwork_path ON podcasts
-WHEN (new.subscribed, new.title, new.author, new.artwork_path) IS NOT (old.subscribed, old.title, old.author, old.artwork_path) BEGIN
+WHEN (new.subscribed OR old.subscribed)
+  AND (new.subscribed, new.title, new.author, new.artwork_path) IS NOT (old.subscribed, old.title, old.author, old.artwork_path) BEGIN
   INSERT INTO stale_car_lists (list_id) VALUES ('podcast-' || new.id), ('subscriptions')
   ON CONFLICT (list_id) DO UPDATE SET revision = revision + 1;
 END;
