@@ -14,6 +14,12 @@ describe.each(['android', 'ios'])('on %s', os => {
     expect(await files.readText('car/root.json')).toBe('Café 歴史');
   });
 
+  test('long text with surrogate pairs at chunk boundaries reads back whole', async () => {
+    const text = `a${'🎧'.repeat(10000)}`;
+    await files.writeText('a.txt', text);
+    expect(await files.readText('a.txt')).toBe(text);
+  });
+
   test('a second write leaves only the replaced file', async () => {
     await files.writeText('car/root.json', 'first');
     await files.writeText('car/root.json', 'second');

@@ -215,8 +215,8 @@
 
 .car-error {
   position: absolute;
-  top: 10px;
-  right: 16px;
+  bottom: 76px;
+  align-self: center;
   margin: 0;
   padding: 12px 24px;
   border-radius: 99px;

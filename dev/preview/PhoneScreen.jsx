@@ -11,13 +11,18 @@ const CAR_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** Supplies a phone's safe area, where the browser would report none. */
 export function PhoneScreen({ services }) {
-  const insets = services.config.isAutomotive ? CAR_INSETS : PHONE_INSETS;
+  const { isAutomotive } = services.config;
+  const insets = isAutomotive ? CAR_INSETS : PHONE_INSETS;
   const [frame, setFrame] = useState(null);
   const updateFrame = ({ nativeEvent: { layout } }) =>
     setFrame({ x: 0, y: 0, width: layout.width, height: layout.height });
 
   return (
-    <View style={styles.screen} onLayout={updateFrame}>
+    <View
+      dataSet={{ automotive: isAutomotive }}
+      style={styles.screen}
+      onLayout={updateFrame}
+    >
       {frame && (
         <SafeAreaFrameContext value={frame}>
           <SafeAreaInsetsContext value={insets}>

@@ -38,6 +38,11 @@ body {
   scrollbar-width: none;
 }
 
+/* In a browser, FlashList includes the setup screen's scale in its row width. */
+[data-automotive='true'] [style*='position: absolute'] {
+  max-width: 100%;
+}
+
 /* The delay hides the notice when the lock is free. */
 #root[data-notice]::before {
   content: attr(data-notice);

@@ -2,8 +2,10 @@ const getListPath = listId => `car/${listId}.json`;
 
 /** The files that the native readers serve to the car. */
 export function createListFiles(files) {
-  /** Spares reading back the lists that are compared on every update. */
+  // The tabs are compared in memory. Subscriptions starts as "different", because
+  // decoding its file can take several frames and it is saved only when stale.
   const cachedTexts = new Map([
+    ['subscriptions', ''],
     ['queue', undefined],
     ['downloads', undefined],
   ]);

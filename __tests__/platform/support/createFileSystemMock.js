@@ -41,6 +41,7 @@ export function createFileSystemMock({ os, directory, subscribe }) {
     copyFile: jest.fn((from, to) => fs.copyFile(from, to)),
     readFile: jest.fn(path => fs.readFile(path, 'base64')),
     writeFile: jest.fn((path, data) => fs.writeFile(path, data, 'base64')),
+    appendFile: (path, data) => fs.appendFile(path, data, 'base64'),
     stat: async path => ({ size: statSync(path).size, type: getType(path) }),
     getFSInfo: async () => ({ freeSpace: 8e9, totalSpace: 64e9 }),
 

@@ -11,8 +11,9 @@ jest.mock('../../../App', () => ({ App: () => null }));
 export async function startPhoneApp({ beforeStarted, ...options } = {}) {
   const native = installNativeModules(options);
   const { services } = require('../../../index');
-  addCleanUp(services.stop);
   beforeStarted?.(native);
   await services.start();
+  // Registered after the database opened, so that it runs before the database closes.
+  addCleanUp(services.stop);
   return { ...native, services };
 }

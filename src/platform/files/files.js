@@ -10,6 +10,25 @@ import {
   toFileUri,
 } from './paths';
 
+const WRITE_CHUNK_LENGTH = 4096;
+
+/** Returns the end index of the chunk at `start`, which never splits a surrogate pair. */
+function getChunkEnd(text, start) {
+  const end = start + WRITE_CHUNK_LENGTH;
+  return text.codePointAt(end - 1) > 0xffff ? end + 1 : end;
+}
+
+/** The library encodes text in JavaScript, so one large write would drop frames. */
+async function writeInChunks(absolutePath, text) {
+  let end = getChunkEnd(text, 0);
+  await fs.writeFile(absolutePath, text.slice(0, end), 'utf8');
+  while (end < text.length) {
+    const start = end;
+    end = getChunkEnd(text, start);
+    await fs.appendFile(absolutePath, text.slice(start, end), 'utf8');
+  }
+}
+
 /** Paths are relative, because the iOS container moves with each update. */
 export const files = {
   download,
@@ -47,7 +66,7 @@ export const files = {
     const temporaryPath = createTemporaryPath(absolutePath);
     await createParentDirectory(absolutePath);
     try {
-      await fs.writeFile(temporaryPath, text, 'utf8');
+      await writeInChunks(temporaryPath, text);
       await replaceFile(temporaryPath, absolutePath);
     } catch (error) {
       await removeIfPresent(temporaryPath);

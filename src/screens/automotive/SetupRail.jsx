@@ -19,7 +19,7 @@ export function SetupRail({ panes, selectedName, onSelect }) {
         onPress={() => BackHandler.exitApp()}
       >
         <Icon icon={ChevronLeft} />
-        <Text variant="section">Milepost</Text>
+        <Text variant="barTitle">milepost</Text>
       </RowPressable>
       <View role="tablist">
         {Object.entries(panes).map(([name, { title, icon }]) => (
