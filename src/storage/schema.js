@@ -185,6 +185,8 @@ const episodeReference = () =>
 export const queueItems = sqliteTable('queue_items', {
   episodeId: episodeReference(),
   sortOrder: real().notNull(),
+  /** The episode has been played ever since it was queued. */
+  isReplay: flag(),
 });
 
 export const downloads = sqliteTable('downloads', {

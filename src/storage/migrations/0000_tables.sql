@@ -111,6 +111,7 @@ CREATE INDEX `positions_listened_at` ON `positions` (`listened_at`);--> statemen
 CREATE TABLE `queue_items` (
 	`episode_id` integer PRIMARY KEY NOT NULL,
 	`sort_order` real NOT NULL,
+	`is_replay` integer DEFAULT false NOT NULL,
 	FOREIGN KEY (`episode_id`) REFERENCES `episodes`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
