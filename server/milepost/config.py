@@ -116,6 +116,8 @@ def _build_redis_settings(redis_url: str) -> dict[str, Any]:
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "RATELIMIT_STORAGE_OPTIONS": dict(REDIS_TIMEOUTS),
         "RATELIMIT_STORAGE_URI": redis_url,
+        # Only the first request that meets an outage falls back. Concurrent ones would answer 500.
+        "RATELIMIT_SWALLOW_ERRORS": True,
         "SOCKETIO_MESSAGE_QUEUE": redis_url,
     }
 

@@ -2,12 +2,13 @@
 
 from flask_jwt_extended import JWTManager
 from flask_limiter import Limiter
-from flask_limiter.util import get_remote_address
 from flask_mail import Mail
 from flask_migrate import Migrate
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import MetaData
 from sqlalchemy.orm import DeclarativeBase
+
+from milepost.client_address import get_client_key
 
 
 class Base(DeclarativeBase):
@@ -23,6 +24,6 @@ class Base(DeclarativeBase):
 
 db = SQLAlchemy(model_class=Base)
 jwt = JWTManager()
-limiter = Limiter(get_remote_address)
+limiter = Limiter(get_client_key)
 mail = Mail()
 migrate = Migrate()

@@ -29,7 +29,7 @@ class Session:
 
 def sign_up(email: str, password: str) -> Session:
     user = _create_user(email, password_hash=hash_password(password))
-    return _commit_session(user, tokens.create_token(user.id))
+    return _commit_new_session(user)
 
 
 def log_in(email: str, password: str) -> Session:
@@ -46,7 +46,7 @@ def log_in(email: str, password: str) -> Session:
     )
     if user is None:
         raise ApiError(ErrorCode.INVALID_CREDENTIALS)
-    return _commit_session(user, tokens.create_token(user.id))
+    return _commit_new_session(user)
 
 
 def sign_in_with_code(
@@ -77,7 +77,7 @@ def sign_in_with_code(
         _require_registrant_password(user, password)
 
     user.is_email_confirmed = True
-    session = _commit_session(user, tokens.create_token(user.id))
+    session = _commit_new_session(user)
     disconnect_devices(revoked_token_ids)
     return session
 
@@ -161,6 +161,13 @@ def _delete_user(user: User) -> list[UUID]:
     db.session.execute(delete(SyncAccount).where(SyncAccount.user_key == derive_user_key(user.id)))
     db.session.execute(delete(User).where(User.id == user.id))
     return revoked_token_ids
+
+
+def _commit_new_session(user: User) -> Session:
+    revoked_token_ids = tokens.revoke_excess_tokens(user.id)
+    session = _commit_session(user, tokens.create_token(user.id))
+    disconnect_devices(revoked_token_ids)
+    return session
 
 
 def _commit_session(user: User, token_id: UUID) -> Session:

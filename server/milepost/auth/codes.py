@@ -18,9 +18,12 @@ CODE_LIFETIME = timedelta(minutes=15)
 MAX_ATTEMPTS = 5
 
 
-def issue_code(email: str) -> str:
-    """Store and return a new code for `email`, replacing any earlier one."""
-    code = str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+def generate_code() -> str:
+    return str(secrets.randbelow(10**CODE_LENGTH)).zfill(CODE_LENGTH)
+
+
+def store_code(email: str, code: str) -> None:
+    """Replace any earlier code of `email`, and its count of failed attempts."""
     values = {
         "code_hash": hash_sign_in_code(email, code),
         "failed_attempt_count": 0,
@@ -31,7 +34,6 @@ def issue_code(email: str) -> str:
         .values(email_hash=hash_email(email), **values)
         .on_conflict_do_update(index_elements=[SignInCode.email_hash], set_=values)
     )
-    return code
 
 
 def consume_code(email: str, code: str) -> None:

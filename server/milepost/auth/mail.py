@@ -2,13 +2,17 @@
 
 import smtplib
 import ssl
+from base64 import urlsafe_b64encode
 from urllib.parse import quote, urlencode
 
+import orjson
 from celery import shared_task
+from cryptography.fernet import Fernet
 from flask import current_app, render_template
 from flask_mail import Connection, Message
 
 from milepost.auth.codes import CODE_LIFETIME
+from milepost.keys import derive_key
 
 SMTP_TIMEOUT_SECONDS = 30
 
@@ -36,13 +40,17 @@ class VerifiedConnection(Connection):
 
 
 def queue_code_email(email: str, code: str) -> None:
-    # argsrepr replaces the arguments in Celery's logs and events.
-    send_code_email.apply_async(  # type: ignore[call-arg]
-        (email, code), argsrepr="(redacted)", expires=CODE_LIFETIME.total_seconds()
-    )
+    """Encrypts both values, because Redis stores a task's arguments and Celery logs them."""
+    payload = _create_payload_cipher().encrypt(orjson.dumps([email, code])).decode()
+    send_queued_email.apply_async((payload,), expires=CODE_LIFETIME.total_seconds())
 
 
 @shared_task(autoretry_for=(MailDeliveryError,), retry_backoff=True, max_retries=9)
+def send_queued_email(payload: str) -> None:
+    email, code = orjson.loads(_create_payload_cipher().decrypt(payload))
+    send_code_email(email, code)
+
+
 def send_code_email(email: str, code: str) -> None:
     # Browsers do not send a URL's fragment, so no server or proxy can log these values.
     fragment = urlencode({"email": email, "code": code}, quote_via=quote)
@@ -55,5 +63,9 @@ def send_code_email(email: str, code: str) -> None:
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)
-    except OSError as error:
+    except (OSError, UnicodeError) as error:
         raise MailDeliveryError(type(error).__name__) from None
+
+
+def _create_payload_cipher() -> Fernet:
+    return Fernet(urlsafe_b64encode(derive_key(b"mail queue")))

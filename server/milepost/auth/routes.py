@@ -139,6 +139,8 @@ def delete_account(claims: Claims) -> None:
 
 
 def _email_new_code(email: str) -> None:
-    code = codes.issue_code(email)
-    db.session.commit()
+    code = codes.generate_code()
+    # Queued first: a code that is never sent must not replace a valid one or allow more attempts.
     queue_code_email(email, code)
+    codes.store_code(email, code)
+    db.session.commit()

@@ -25,9 +25,12 @@ class EmailField(fields.Email):
         email = super()._deserialize(*args, **kwargs)
         # Checked first, so that the address pattern never runs on a long string.
         validate.Length(max=MAX_EMAIL_LENGTH)(email)
-        if not email.strip().isprintable():
+        email = normalize_email(email)
+        local_part = email.rpartition("@")[0]
+        # Flask-Mail can encode a domain that is not ASCII, but not a local part.
+        if not (email.isprintable() and local_part.isascii()):
             raise self.make_error("invalid")
-        return normalize_email(email)
+        return email
 
 
 class LinkRequestSchema(RequestSchema):

@@ -43,15 +43,6 @@ def _load_signing_key(*args: object) -> Key:
 
 
 def create_token(user_id: UUID) -> UUID:
-    """Add a token row, and revoke the user's oldest tokens beyond MAX_TOKENS_PER_USER."""
-    revoke_tokens(
-        AuthToken.id.in_(
-            select(AuthToken.id)
-            .where(AuthToken.user_id == user_id)
-            .order_by(AuthToken.created_at.desc())
-            .offset(MAX_TOKENS_PER_USER - 1)
-        )
-    )
     token_id = uuid4()
     db.session.add(AuthToken(id=token_id, user_id=user_id))
     return token_id
@@ -59,6 +50,18 @@ def create_token(user_id: UUID) -> UUID:
 
 def revoke_tokens(*conditions: ColumnElement[bool]) -> list[UUID]:
     return list(db.session.scalars(delete(AuthToken).where(*conditions).returning(AuthToken.id)))
+
+
+def revoke_excess_tokens(user_id: UUID) -> list[UUID]:
+    """Revoke the user's oldest tokens, so that one more stays within MAX_TOKENS_PER_USER."""
+    return revoke_tokens(
+        AuthToken.id.in_(
+            select(AuthToken.id)
+            .where(AuthToken.user_id == user_id)
+            .order_by(AuthToken.created_at.desc())
+            .offset(MAX_TOKENS_PER_USER - 1)
+        )
+    )
 
 
 def encode_token(user_id: UUID, token_id: UUID) -> str:

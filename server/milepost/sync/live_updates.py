@@ -39,6 +39,7 @@ class LocalClientManager(Manager):
     def close_room(self, room: str, namespace: str) -> None:
         for socket_id, _ in list(self.get_participants(namespace, room)):
             self.server.disconnect(socket_id, namespace, ignore_queue=True)
+        super().close_room(room, namespace)
 
 
 class RedisClientManager(PubSubManager, LocalClientManager):

@@ -1,10 +1,10 @@
 """The Socket.IO endpoint and its handshake."""
 
 from flask import Flask
-from flask_socketio import SocketIO, join_room
+from flask_socketio import SocketIO, join_room, rooms
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
 
-from milepost.auth.tokens import decode_claims, reject_revoked_token
+from milepost.auth.tokens import Claims, decode_claims, reject_revoked_token
 from milepost.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
 from milepost.sync.live_updates import LocalClientManager, RedisClientManager
 
@@ -31,10 +31,17 @@ def _authenticate_socket(auth: object = None) -> None:
     if not isinstance(token, str) or not token.isascii():
         raise HandshakeRefusedError(ErrorCode.INVALID_TOKEN.code)
     try:
-        claims = decode_claims(token)
-        reject_revoked_token(claims)
+        _join_token_room(decode_claims(token))
     except ApiError as error:
         raise HandshakeRefusedError(error.error_code.code) from None
     except DATABASE_OUTAGE_ERRORS:
         raise HandshakeRefusedError(ErrorCode.SERVICE_UNAVAILABLE.code) from None
-    join_room(str(claims.token_id))
+
+
+def _join_token_room(claims: Claims) -> None:
+    room = str(claims.token_id)
+    join_room(room)
+    reject_revoked_token(claims)
+    # A revocation during the check closes the room, but cannot disconnect a pending handshake.
+    if room not in rooms():
+        raise ApiError(ErrorCode.INVALID_TOKEN)

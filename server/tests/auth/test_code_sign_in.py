@@ -1,9 +1,12 @@
 from datetime import timedelta
+from unittest.mock import Mock
 from urllib.parse import parse_qs, urlsplit
 
 import pytest
+from kombu.exceptions import OperationalError as BrokerError
 
 from milepost.auth import codes
+from milepost.auth.mail import send_queued_email
 from tests.support.database import count_rows
 from tests.support.device import EMAIL, PASSWORD, Device, extract_code, get_error
 from tests.support.records import build_position
@@ -95,6 +98,26 @@ def test_correct_code_works_only_within_five_attempts(
     submit_wrong_codes(client, code, wrong_count)
 
     assert verify_code(client, code).status_code == expected_status
+
+
+def test_link_request_while_broker_is_down_leaves_earlier_code_valid(
+    client, request_code, monkeypatch
+):
+    code = request_code()
+    monkeypatch.setattr(send_queued_email, "apply_async", Mock(side_effect=BrokerError))
+
+    client.post("/auth/link-request", json={"email": EMAIL})
+
+    assert verify_code(client, code).status_code == 200
+
+
+def test_queued_task_holds_no_address_or_code(request_code, monkeypatch):
+    apply_async = Mock(wraps=send_queued_email.apply_async)
+    monkeypatch.setattr(send_queued_email, "apply_async", apply_async)
+
+    code = request_code()
+
+    assert [text for text in (EMAIL, code) if text in str(apply_async.call_args.args)] == []
 
 
 def test_purge_deletes_only_expired_codes(app, request_code, monkeypatch):

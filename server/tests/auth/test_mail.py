@@ -31,7 +31,8 @@ def smtp_server(request, app, authority, monkeypatch):
     }
     monkeypatch.setitem(app.extensions, "mail", mail.init_mail(mail_config))
     controller.start()
-    yield
+    with app.app_context():
+        yield
     controller.stop()
 
 

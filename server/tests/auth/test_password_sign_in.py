@@ -31,6 +31,7 @@ def test_signup_with_registered_email_returns_409(client, device):
         ("email", "no-at-sign"),
         ("email", "a@example.com\r\nBcc: b@example.com"),
         ("email", "a" * 250 + "@example.com"),
+        ("email", "zoë@example.com"),
         ("email", None),
         ("password", "7 chars"),
         ("password", "x" * 257),

@@ -1,3 +1,5 @@
+import pytest
+
 from tests.support.device import EMAIL, PASSWORD, get_error
 
 
@@ -39,3 +41,21 @@ def test_mail_limit_counts_signups_and_link_requests(app, client, mailbox, monke
     post(client, "/auth/signup", ip_address="192.0.2.2")
 
     assert (post(client, "/auth/link-request").status_code, len(mailbox)) == (429, 1)
+
+
+@pytest.mark.parametrize(
+    ("first_ip", "second_ip", "expected_status"),
+    [
+        ("2001:db8::1", "2001:db8::2", 429),
+        ("2001:db8::1", "2001:db8:0:1::1", 202),
+        ("::ffff:192.0.2.1", "::ffff:192.0.2.2", 202),
+    ],
+    ids=["one /64 network", "two /64 networks", "IPv4-mapped"],
+)
+def test_ip_limit_counts_an_ipv6_network_as_one_client(
+    app, client, monkeypatch, first_ip, second_ip, expected_status
+):
+    monkeypatch.setitem(app.config, "AUTH_IP_RATE_LIMIT", "1/hour")
+    post(client, "/auth/link-request", ip_address=first_ip)
+
+    assert post(client, "/auth/link-request", ip_address=second_ip).status_code == expected_status

@@ -1,12 +1,14 @@
+import signal
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager, suppress
+from functools import partial
 from threading import Event
 from uuid import uuid4
 
 import pytest
 import requests
 
-from tests.support.processes import wait_until
+from tests.support.processes import Gunicorn, wait_until
 from tests.support.records import build_position
 from tests.support.remote_device import TIMEOUT_SECONDS, RemoteDevice, build_email, post_json
 
@@ -22,6 +24,15 @@ def stop_temporarily(process):
         yield
     finally:
         process.start()
+
+
+@contextmanager
+def suspend_temporarily(process):
+    process.popen.send_signal(signal.SIGSTOP)
+    try:
+        yield
+    finally:
+        process.popen.send_signal(signal.SIGCONT)
 
 
 @contextmanager
@@ -88,6 +99,15 @@ def test_signup_login_and_sync_work_while_redis_is_down(servers, redis):
         positions, _ = RemoteDevice.log_in(servers[1].url, email).pull_all()
 
     assert positions == [build_position()]
+
+
+def test_concurrent_searches_succeed_when_redis_stops_answering(environment, redis):
+    with Gunicorn(environment) as server, suspend_temporarily(redis):
+        device = RemoteDevice(server.url, token=None)
+        with ThreadPoolExecutor(3) as executor:
+            responses = executor.map(partial(device.request, "GET"), ["/search?q=history"] * 3)
+
+    assert [response.status_code for response in responses] == [200] * 3
 
 
 def test_link_request_while_redis_is_down_returns_503(servers, redis):

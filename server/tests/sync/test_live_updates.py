@@ -1,6 +1,10 @@
+from concurrent.futures import ThreadPoolExecutor
+
 import gevent
 import pytest
 
+from milepost.auth import tokens
+from milepost.sync import sockets as handshake
 from tests.support.device import Device
 from tests.support.records import build_position, build_subscription
 
@@ -95,3 +99,31 @@ def test_revocation_closes_sockets_of_revoked_tokens(
     device.client.open(path, method=method, json={"password": "battery staple"})
 
     assert [is_connected(socket) for socket in sockets] == expected_connections
+
+
+def test_login_beyond_token_limit_closes_socket_of_oldest_token(
+    app, connect_socket, device, monkeypatch
+):
+    monkeypatch.setattr(tokens, "MAX_TOKENS_PER_USER", 1)
+    socket = connect_socket({"token": device.token})
+
+    Device.log_in(app)
+
+    assert not is_connected(socket)
+
+
+def test_logout_during_handshake_closes_socket(connect_socket, device, monkeypatch):
+    def log_out():
+        device.client.post("/auth/logout")
+        run_background_tasks()
+
+    def log_out_after_check(claims):
+        tokens.reject_revoked_token(claims)
+        with ThreadPoolExecutor() as executor:
+            executor.submit(log_out).result()
+
+    monkeypatch.setattr(handshake, "reject_revoked_token", log_out_after_check)
+
+    socket = connect_socket({"token": device.token})
+
+    assert not is_connected(socket)
