@@ -1,6 +1,7 @@
 import { STALL_TIMEOUT_MS } from '../../src/feeds/fetchDocument';
 import { MAX_FEED_BYTES } from '../../src/feeds/readFeed';
 import { getPodcast } from '../../src/storage/podcasts';
+import { killAtOperation } from '../support/killAtOperation';
 import { waitUntil } from '../support/waitUntil';
 import {
   addPodcast,
@@ -98,26 +99,9 @@ test('a full disk is reported, and the next refresh stores the episode', async (
   expect((await readPodcast()).episodeCount).toBe(3);
 });
 
-/** Resolves once the app is killed, just before its nth next statement. */
-function killAtStatement(app, statementNumber) {
-  let count = 0;
-  return new Promise(resolve => {
-    app.platform.database.failWrites({
-      test() {
-        count += 1;
-        if (count === statementNumber) {
-          app.kill();
-          resolve();
-        }
-        return false;
-      },
-    });
-  });
-}
-
 test.each([2, 7, 12, 19, 26, 33])(
-  'after a kill at statement %i of a first load, the restart completes it',
-  async statementNumber => {
+  'after a kill at operation %i of a first load, the restart completes it',
+  async operationNumber => {
     const body = buildFeed(buildItems(100));
     const { app, podcastId, refresh } = await addPodcast(
       (request, response) => {
@@ -126,7 +110,7 @@ test.each([2, 7, 12, 19, 26, 33])(
       },
     );
     await app.library.subscribe(podcastId);
-    const killed = killAtStatement(app, statementNumber);
+    const killed = killAtOperation(app, operationNumber);
     refresh();
     await killed;
 

@@ -15,7 +15,7 @@ function createAppDirectory() {
 
 /**
  * Returns the started services on the Node stand-ins. Other options go to
- * `createNodePlatform`. `beforeStart(services)` runs before `start()`.
+ * `createNodePlatform`. `beforeStart(app)` runs before `start()`.
  */
 export async function createTestApp({
   config,
@@ -52,7 +52,8 @@ export async function createTestApp({
     });
   }
 
-  await beforeStart?.(services);
+  const app = { ...services, notices, kill, restart };
+  await beforeStart?.(app);
   await services.start();
-  return { ...services, notices, kill, restart };
+  return app;
 }

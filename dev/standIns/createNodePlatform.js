@@ -40,7 +40,22 @@ function suspendWhenClosed(adapter, methodNames, isClosed) {
   }
 }
 
-const SUSPENDED_METHODS = {
+/** Calls `intercept(name, args)` before each method, which rejects if it throws. */
+function interceptMethods(adapter, methodNames, intercept) {
+  for (const name of methodNames) {
+    const method = adapter[name];
+    adapter[name] = (...args) => {
+      try {
+        intercept(name, args);
+      } catch (error) {
+        return Promise.reject(error);
+      }
+      return method(...args);
+    };
+  }
+}
+
+const STORAGE_METHODS = {
   database: ['executeSql'],
   files: ['move', 'remove', 'writeText', 'download'],
   keystore: ['set', 'remove'],
@@ -57,6 +72,7 @@ export function createNodePlatform(options = {}) {
   const network = device.createNetwork(options.networkState);
   const requestedUrls = [];
   let isClosed = false;
+  let storageInterceptor = null;
 
   function checkUrl(url) {
     requestedUrls.push(url);
@@ -93,6 +109,15 @@ export function createNodePlatform(options = {}) {
     clock,
     directory,
     requestedUrls,
+
+    /**
+     * Calls `interceptor(methodName, args)` before each SQL statement, file
+     * change and keystore change. Throwing fails that operation; null removes it.
+     */
+    interceptStorage(interceptor) {
+      storageInterceptor = interceptor;
+    },
+
     close() {
       isClosed = true;
       abortAll();
@@ -104,8 +129,11 @@ export function createNodePlatform(options = {}) {
     },
   };
 
-  for (const [name, methodNames] of Object.entries(SUSPENDED_METHODS)) {
+  for (const [name, methodNames] of Object.entries(STORAGE_METHODS)) {
     suspendWhenClosed(platform[name], methodNames, () => isClosed);
+    interceptMethods(platform[name], methodNames, (methodName, args) =>
+      storageInterceptor?.(methodName, args),
+    );
   }
   return platform;
 }
