@@ -1,4 +1,4 @@
-import { AppError } from '../utils/errors';
+import { AppError, DISK_FULL_MESSAGE } from '../utils/errors';
 
 const MESSAGES = {
   offline: "You're offline.",
@@ -21,7 +21,7 @@ const MESSAGES = {
   encoding: "The feed's text encoding isn't supported.",
   empty: 'This feed has no episodes.',
   invalidUrl: "That isn't a valid feed address.",
-  diskFull: 'Your phone is out of storage. Free up some space and try again.',
+  diskFull: DISK_FULL_MESSAGE,
   unknown: "The episodes couldn't be saved. Try again.",
 };
 

@@ -1,4 +1,9 @@
-const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space left/i;
+const DISK_FULL_PATTERN =
+  /disk is full|SQLITE_FULL|ENOSPC|no space left|out of space/i;
+const IO_ERROR_PATTERN = /I\/O error|SQLITE_IOERR|\bEIO\b|readonly database/i;
+
+export const DISK_FULL_MESSAGE =
+  'Your phone is out of storage. Free up some space and try again.';
 
 /** An expected failure, with a machine-readable code and text for the listener. */
 export class AppError extends Error {
@@ -10,17 +15,22 @@ export class AppError extends Error {
   }
 }
 
-export function isDiskFullError(error) {
-  return DISK_FULL_PATTERN.test(`${error?.message} ${error?.cause?.message}`);
-}
+/** drizzle wraps whatever a statement throws. */
+const matchesMessage = (pattern, error) =>
+  pattern.test(`${error?.message} ${error?.cause?.message}`);
+
+export const isDiskFullError = error =>
+  matchesMessage(DISK_FULL_PATTERN, error);
 
 export function getUserMessage(error) {
-  // drizzle wraps whatever a statement throws.
   const userMessage = error?.userMessage ?? error?.cause?.userMessage;
   if (userMessage) {
     return userMessage;
   }
-  return isDiskFullError(error)
-    ? 'Your phone is out of storage. Free up some space and try again.'
+  if (isDiskFullError(error)) {
+    return DISK_FULL_MESSAGE;
+  }
+  return matchesMessage(IO_ERROR_PATTERN, error)
+    ? "Couldn't save to your phone's storage. Try again."
     : 'Something went wrong. Try again.';
 }
