@@ -39,6 +39,17 @@ export function createLibraryService({
     return states;
   }
 
+  /** Leaves out the episodes that were listened to since, here or on another device. */
+  async function listUndoableStates(tx, filter, previous) {
+    const marked = await listPlayedStates(tx, filter);
+    const markedKeys = new Set(
+      marked
+        .filter(state => state.played || state.positionSec === 0)
+        .map(state => state.episodeKey),
+    );
+    return previous.filter(state => markedKeys.has(state.episodeKey));
+  }
+
   /** Returns the number of changed episodes, and a function that undoes the change. */
   async function changePlayed(filter, played) {
     const previous = await rewritePositions(
@@ -51,7 +62,7 @@ export function createLibraryService({
     );
     const undo = () =>
       rewritePositions(
-        () => previous,
+        tx => listUndoableStates(tx, { ...filter, played }, previous),
         state => state,
       );
     return { changedCount: previous.length, undo };
