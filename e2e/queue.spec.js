@@ -127,7 +127,7 @@ test('a row far down a scrolled queue of 500 is dropped where it is dragged', as
 }) => {
   await device.subscribe('daily-tide');
   await device.querySql(
-    'insert into queue_items select id, -published_at from episodes where title like ? order by published_at desc limit 500',
+    'insert into queue_items (episode_id, sort_order) select id, -published_at from episodes where title like ? order by published_at desc limit 500',
     ['No. %'],
   );
   await openTab(page, 'Queue');

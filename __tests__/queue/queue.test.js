@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { UNDO_TIMEOUT_MS } from '../../src/library/undo';
+import { UNDO_EXPIRY_MS } from '../../src/library/undo';
 import { listQueue } from '../../src/storage/queueItems';
 import { episodes } from '../../src/storage/schema';
 import { createPlaybackApp } from '../playback/createPlaybackApp';
@@ -169,7 +169,7 @@ describe('a queued episode', () => {
     const app = await createAppWithQueue();
     await app.library.setPlayed(app.second.id, true);
 
-    jest.advanceTimersByTime(UNDO_TIMEOUT_MS);
+    jest.advanceTimersByTime(UNDO_EXPIRY_MS);
 
     expect(await listTitles(app)).toEqual(toTitles([1, 3]));
   });
@@ -179,7 +179,7 @@ describe('a queued episode', () => {
     const { undo } = await app.library.setPlayed(app.second.id, true);
     await undo();
 
-    jest.advanceTimersByTime(UNDO_TIMEOUT_MS);
+    jest.advanceTimersByTime(UNDO_EXPIRY_MS);
 
     expect(await listTitles(app)).toEqual(toTitles([1, 2, 3]));
   });

@@ -1,6 +1,7 @@
-import { UNDO_TIMEOUT_MS } from '../library/undo';
+import { createUndoTimer } from '../library/undo';
 import {
-  listPlayedQueueItems,
+  clearUnplayedReplays,
+  listFinishedIds,
   listQueuedIds,
   replaceQueue,
   takeAutoQueueIds,
@@ -14,7 +15,7 @@ export function createQueueService({
   invalidateTags,
   reportError,
 }) {
-  const removalTimers = new Set();
+  const undoTimer = createUndoTimer(removeFinished);
   let unsubscribe;
 
   /** Stores `getUpdated(queue, tx)` and returns the queue as it was before. */
@@ -40,25 +41,22 @@ export function createQueueService({
       appendIds(queue, await takeAutoQueueIds(tx)),
     ).catch(reportError);
 
-  const removePlayed = episodeKeys =>
-    updateQueue(async (queue, tx) => {
-      const changedKeys = new Set(episodeKeys);
-      const playedIds = (await listPlayedQueueItems(tx))
-        .filter(episode => changedKeys.has(episode.episodeKey))
-        .map(episode => episode.id);
-      return removeIds(queue, playedIds);
+  /** Removes nothing while Undo of Mark played can leave the queue as it was. */
+  function removeFinished() {
+    return updateQueue(async (queue, tx) => {
+      await clearUnplayedReplays(tx);
+      return undoTimer.isRunning()
+        ? queue
+        : removeIds(queue, await listFinishedIds(tx));
     }).catch(reportError);
+  }
 
-  function handlePositionsChanged({ episodeKeys, source }) {
-    if (source === 'sync') {
-      removePlayed(episodeKeys);
-    } else if (source === 'user') {
-      // The delay lets Undo of Mark played leave the queue as it was.
-      const timer = setTimeout(() => {
-        removalTimers.delete(timer);
-        removePlayed(episodeKeys);
-      }, UNDO_TIMEOUT_MS);
-      removalTimers.add(timer);
+  function handlePositionsChanged({ source }) {
+    if (source === 'user') {
+      undoTimer.restart();
+    }
+    if (source !== 'progress') {
+      removeFinished();
     }
   }
 
@@ -69,11 +67,12 @@ export function createQueueService({
         positionsChanged: handlePositionsChanged,
       });
       await addNewEpisodes();
+      await removeFinished();
     },
 
     stop() {
       unsubscribe?.();
-      removalTimers.forEach(timer => clearTimeout(timer));
+      undoTimer.stop();
     },
 
     async addLast(episodeId) {

@@ -1,10 +1,16 @@
-import { and, asc, eq, inArray, ne, sql } from 'drizzle-orm';
-import { splitIntoChunks } from '../utils/collections';
+import { and, asc, eq, ne, not, sql } from 'drizzle-orm';
 import { selectEpisodeSummaries } from './episodeSummaries';
 import { downloads, episodes, positions, queueItems } from './schema';
 
-const CHUNK_SIZE = 500;
 const QUEUE_ORDER = [asc(queueItems.sortOrder), asc(queueItems.episodeId)];
+
+const isPlayed = episodeId => sql`exists (
+  select 1 from episodes as queued join positions as marks using (episode_key)
+  where queued.id = ${episodeId} and marks.played
+)`;
+
+/** The episode was finished or marked played while it was queued. */
+const isFinished = sql`(not ${queueItems.isReplay} and ${isPlayed(queueItems.episodeId)})`;
 
 const selectQueuedSummaries = (db, condition) =>
   selectEpisodeSummaries(db)
@@ -19,9 +25,10 @@ const selectQueuedSummaries = (db, condition) =>
 
 export const listQueue = db => selectQueuedSummaries(db);
 
-/** Returns the summary of the first queued episode that matches the filter, or null. */
+/** Returns the summary of the first unfinished item that matches the filter, or null. */
 export async function getFirstQueued(db, { excludedId, isDownloadRequired }) {
   const condition = and(
+    not(isFinished),
     excludedId ? ne(episodes.id, excludedId) : undefined,
     isDownloadRequired ? eq(downloads.state, 'done') : undefined,
   );
@@ -38,24 +45,30 @@ export async function listQueuedIds(db) {
 
 /** Stores `episodeIds` as the whole queue. Ids of deleted episodes are left out. */
 export async function replaceQueue(tx, episodeIds) {
-  await tx.delete(queueItems);
+  const items = sql`json_each(${JSON.stringify(episodeIds)}) as item`;
   await tx.run(sql`
-    insert into queue_items (episode_id, sort_order)
-    select item.value, item.key
-    from json_each(${JSON.stringify(episodeIds)}) as item
-    where item.value in (select id from episodes)`);
+    delete from queue_items where episode_id not in (select value from ${items})`);
+  await tx.run(sql`
+    insert into queue_items (episode_id, sort_order, is_replay)
+    select item.value, item.key, ${isPlayed(sql`item.value`)} from ${items}
+    where item.value in (select id from episodes)
+    on conflict do update set sort_order = excluded.sort_order`);
 }
 
-/** Lists the id and key of each queued episode that is marked played. */
-export function listPlayedQueueItems(db) {
-  return db
-    .select({ id: episodes.id, episodeKey: episodes.episodeKey })
+/** Lets the next played mark finish a replay that has become unplayed. */
+export async function clearUnplayedReplays(db) {
+  await db
+    .update(queueItems)
+    .set({ isReplay: false })
+    .where(and(queueItems.isReplay, not(isPlayed(queueItems.episodeId))));
+}
+
+export async function listFinishedIds(db) {
+  const rows = await db
+    .select({ episodeId: queueItems.episodeId })
     .from(queueItems)
-    .crossJoin(episodes)
-    .innerJoin(positions, eq(positions.episodeKey, episodes.episodeKey))
-    .where(
-      and(eq(episodes.id, queueItems.episodeId), eq(positions.played, true)),
-    );
+    .where(isFinished);
+  return rows.map(row => row.episodeId);
 }
 
 /** Clears every isAutoQueuePending flag, and returns the unplayed episodes' ids, oldest first. */
@@ -66,12 +79,11 @@ export async function takeAutoQueueIds(tx) {
     .leftJoin(positions, eq(positions.episodeKey, episodes.episodeKey))
     .where(sql`is_auto_queue_pending = 1`)
     .orderBy(asc(episodes.publishedAt));
-  const pendingIds = pending.map(episode => episode.id);
-  for (const ids of splitIntoChunks(pendingIds, CHUNK_SIZE)) {
+  if (pending.length > 0) {
     await tx
       .update(episodes)
       .set({ isAutoQueuePending: false })
-      .where(inArray(episodes.id, ids));
+      .where(sql`is_auto_queue_pending = 1`);
   }
   return pending.filter(episode => !episode.played).map(episode => episode.id);
 }
