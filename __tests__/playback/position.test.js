@@ -206,3 +206,13 @@ describe('resuming', () => {
     expect(app.player.getSnapshot().positionSec).toBe(90);
   });
 });
+
+test('a skip during playback is saved as progress, which sync throttles', async () => {
+  const app = await createPlayingApp(600);
+  const sources = [];
+  app.events.on('positionsChanged', ({ source }) => sources.push(source));
+
+  await app.run(app.playback.skipForward);
+
+  expect(sources).toEqual(['progress']);
+});

@@ -1,10 +1,11 @@
 import { getEpisodeDetails } from '../storage/episodeSummaries';
-import { getValue, setValue } from '../storage/keyValues';
+import {
+  getLastEpisodeId,
+  setLastEpisodeId,
+} from '../storage/listeningProgress';
 import { INITIAL_PLAYBACK_STATE } from './createPlaybackState';
 import { createPlaybackError, PLAYBACK_MESSAGES } from './playbackErrors';
 import { getStoredPosition, isInPlayedRange } from './playbackRules';
-
-const LAST_EPISODE_KEY = 'lastEpisodeId';
 
 /** The loaded episode: opening and closing it, and following its position. */
 export function createEpisodeSession(context) {
@@ -44,7 +45,7 @@ export function createEpisodeSession(context) {
   }
 
   const rememberEpisode = episodeId =>
-    setValue(database, LAST_EPISODE_KEY, episodeId).catch(reportError);
+    setLastEpisodeId(database, episodeId).catch(reportError);
 
   function recordPosition(positionSec, { isComplete = false } = {}) {
     recorder.record(state.getEpisode(), {
@@ -101,7 +102,7 @@ export function createEpisodeSession(context) {
 
     /** Shows the last episode as paused. Its audio loads only on Play. */
     async restore() {
-      const episodeId = await getValue(database, LAST_EPISODE_KEY);
+      const episodeId = await getLastEpisodeId(database);
       const episode =
         episodeId && (await getEpisodeDetails(database, episodeId));
       if (episode && !episode.played) {

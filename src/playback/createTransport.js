@@ -65,7 +65,7 @@ export function createTransport(context) {
     const positionSec = Math.max(0, targetSec);
     await movePlayer(positionSec);
     session.recordPosition(positionSec);
-    await recorder.save('pause');
+    await recorder.save(state.isPlaying() ? 'progress' : 'pause');
   }
 
   const getDuration = () => state.get().durationSec || Infinity;

@@ -1,3 +1,4 @@
+import { getEpisodeDetails } from '../storage/episodeSummaries';
 import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { PLAYBACK_MESSAGES } from './playbackErrors';
 
@@ -57,7 +58,7 @@ async function applyNetworkState({ state, session, starter }, { isConnected }) {
 
 /** Keeps playback in step with the rest of the app. Returns an unsubscribe function. */
 export function followAppChanges(context) {
-  const { platform, events, reportError, runExclusive } = context;
+  const { platform, database, events, reportError, runExclusive } = context;
   const { state, session, recorder, starter, transport } = context;
 
   const schedule = task => runExclusive(task).catch(reportError);
@@ -71,8 +72,9 @@ export function followAppChanges(context) {
     if (episodeId === null) {
       return;
     }
-    // Read at once, before a periodic save can overwrite the change.
-    const reading = session.readEpisode(episodeId).catch(reportError);
+    // Read at once, before a periodic save can overwrite the change. An unsaved
+    // position is left out: `discard` misses it if the episode's key changed.
+    const reading = getEpisodeDetails(database, episodeId).catch(reportError);
     schedule(async () => {
       const episode = await reading;
       if (episodeKeys.includes(episode?.episodeKey)) {

@@ -1,6 +1,15 @@
 import { eq } from 'drizzle-orm';
+import { getValue, setValue } from './keyValues';
 import { writePositions } from './positions';
 import { episodes } from './schema';
+
+const LAST_EPISODE_KEY = 'lastEpisodeId';
+
+/** Returns the id of the episode in the player, or null. */
+export const getLastEpisodeId = db => getValue(db, LAST_EPISODE_KEY);
+
+export const setLastEpisodeId = (db, episodeId) =>
+  setValue(db, LAST_EPISODE_KEY, episodeId);
 
 /**
  * Stores one episode's position, and returns its episode key, or null if the
