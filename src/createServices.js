@@ -20,6 +20,7 @@ import { createAccountService } from './sync/createAccountService';
 import { createClock } from './sync/createClock';
 import { createSyncService } from './sync/createSyncService';
 import { createNetworkMonitor } from './utils/createNetworkMonitor';
+import { createSlicerService } from './utils/createSlicerService';
 import { getUserMessage } from './utils/errors';
 
 /**
@@ -54,6 +55,7 @@ export function createServices(platform, config) {
 
   addService('settings', createSettingsService, slices.settings);
   addService('network', createNetworkMonitor, slices.network);
+  addService('slicer', createSlicerService);
   addService('clock', createClock);
   addService('account', createAccountService, slices.account);
   addService('sync', createSyncService, slices.sync);

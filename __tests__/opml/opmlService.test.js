@@ -3,6 +3,7 @@ import { writeOpml } from '../../src/opml/writeOpml';
 import { podcasts } from '../../src/storage/schema';
 import { buildFeed, buildItems } from '../feeds/feedFixtures';
 import { insertPodcast } from '../support/builders';
+import { addCleanUp } from '../support/cleanUp';
 import { createTestApp } from '../support/createTestApp';
 import { startFixtureServer } from '../support/startFixtureServer';
 import { waitUntil } from '../support/waitUntil';
@@ -62,6 +63,31 @@ describe('import', () => {
       addedCount: 400,
       fetchedCount: 0,
     });
+  });
+
+  test('an import finishes in the background, where timers are suspended', async () => {
+    const { app, file } = await prepareImport(3, { networkState: OFFLINE });
+    jest.useFakeTimers({ doNotFake: ['setImmediate', 'nextTick'] });
+    addCleanUp(jest.useRealTimers);
+
+    app.opml.importFile(file);
+    app.platform.lifecycle.setForeground(false);
+    await waitForImport(app);
+
+    expect(await listPodcasts(app)).toHaveLength(3);
+  });
+
+  test('a repeated import stores the password that the first could not', async () => {
+    const app = await createTestApp({ networkState: OFFLINE });
+    const file = createOpmlFile(['https://member:secret@example.com/feed']);
+    jest
+      .spyOn(app.platform.keystore, 'set')
+      .mockRejectedValueOnce(new Error('The keystore is locked'));
+    await expect(app.opml.importFile(file)).rejects.toThrow();
+
+    await app.opml.importFile(file);
+
+    expect(await listPodcasts(app)).toMatchObject([{ hasCredentials: true }]);
   });
 
   test('a dead feed is counted and listed with its cause', async () => {

@@ -3,7 +3,7 @@ import {
   deleteStalePreviews,
   listPodcastIdsToRefresh,
 } from '../storage/refreshCandidates';
-import { createTimeSlicer } from '../utils/createTimeSlicer';
+import { subscribeToEvents } from '../utils/subscribeToEvents';
 import { parseFeedUrl } from '../utils/urls';
 import { createCredentialStore } from './createCredentialStore';
 import { createPodcastUpdater } from './createPodcastUpdater';
@@ -29,14 +29,12 @@ function requireFeedAddress(urlText) {
 export function createFeedService(context) {
   const { platform, database, events, network, reportError } = context;
   const stopController = new AbortController();
-  const slicer = createTimeSlicer();
   const credentialStore = createCredentialStore(context);
   const invalidator = createThrottledInvalidator(context.invalidateTags);
   let loadedEpisodeId = null;
   const feedContext = {
     ...context,
     signal: stopController.signal,
-    slicer,
     credentialStore,
     invalidator,
     getLoadedEpisodeId: () => loadedEpisodeId,
@@ -44,7 +42,7 @@ export function createFeedService(context) {
   };
   const updater = createPodcastUpdater(feedContext);
   const scheduler = createRefreshScheduler({ ...feedContext, updater });
-  let unsubscribeFromLifecycle;
+  let unsubscribers = [];
 
   async function addFeed(urlText, details) {
     const { url, credentials } = requireFeedAddress(urlText);
@@ -85,7 +83,6 @@ export function createFeedService(context) {
   }
 
   function handleLifecycleChange(isForeground) {
-    slicer.setEnabled(isForeground);
     if (isForeground) {
       refreshStaleFeeds();
     } else {
@@ -105,23 +102,21 @@ export function createFeedService(context) {
 
   return {
     start() {
-      slicer.setEnabled(platform.lifecycle.isForeground());
-      unsubscribeFromLifecycle = platform.lifecycle.subscribe(
-        handleLifecycleChange,
-      );
-      events.on('playbackChanged', handlePlaybackChange);
-      events.on('networkChanged', refreshStaleFeeds);
-      events.on('subscriptionsChanged', handleSubscriptionsChange);
+      unsubscribers = [
+        platform.lifecycle.subscribe(handleLifecycleChange),
+        subscribeToEvents(events, {
+          playbackChanged: handlePlaybackChange,
+          networkChanged: refreshStaleFeeds,
+          subscriptionsChanged: handleSubscriptionsChange,
+        }),
+      ];
       refreshStaleFeeds();
     },
 
     stop() {
       stopController.abort();
       invalidator.stop();
-      unsubscribeFromLifecycle?.();
-      events.off('playbackChanged', handlePlaybackChange);
-      events.off('networkChanged', refreshStaleFeeds);
-      events.off('subscriptionsChanged', handleSubscriptionsChange);
+      unsubscribers.forEach(unsubscribe => unsubscribe());
     },
 
     addFeed,

@@ -56,8 +56,11 @@ export function createPodcastUpdater(context) {
     const podcast = await getPodcast(database, podcastId);
     await updatePodcast(database, podcastId, {
       ...getPodcastDetails(podcast, feed.channel),
+      // These mark the refresh as unfinished, in case the process dies.
       etag: null,
       lastModified: null,
+      lastAttemptAt: platform.getTime(),
+      refreshErrorCode: null,
     });
     const { hasKnownEpisode } = await writer.writeFirstPage(podcast, feed);
     // Paging continues where the listener left it, unless pages were missed.

@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { waitWithTimeout } from '../utils/waitWithTimeout';
 
 export const MAX_CONCURRENT_FEEDS = 4;
 
@@ -72,16 +73,6 @@ export function createRefreshScheduler(context) {
     return queued.result;
   }
 
-  async function waitUntilDeadline(promise, deadlineAt) {
-    let timer;
-    const deadline = new Promise(resolve => {
-      if (deadlineAt !== Infinity) {
-        timer = setTimeout(resolve, deadlineAt - platform.getTime());
-      }
-    });
-    await Promise.race([promise, deadline]).finally(() => clearTimeout(timer));
-  }
-
   /** Resolves by `deadlineAt`; feeds that have not started by then are skipped. */
   async function refreshMany(podcastIds, { onResult, deadlineAt = Infinity }) {
     let failedCount = 0;
@@ -90,7 +81,10 @@ export function createRefreshScheduler(context) {
       failedCount += errorCode ? 1 : 0;
       onResult?.({ podcastId, errorCode });
     });
-    await waitUntilDeadline(Promise.all(refreshes), deadlineAt);
+    await waitWithTimeout(
+      Promise.all(refreshes),
+      deadlineAt - platform.getTime(),
+    );
     return { failedCount };
   }
 

@@ -1,6 +1,5 @@
 import { findOrCreatePodcast, listSubscribedFeeds } from '../storage/podcasts';
 import { writeSubscription } from '../storage/subscriptions';
-import { createTimeSlicer } from '../utils/createTimeSlicer';
 import { AppError } from '../utils/errors';
 import { checkOpmlSize, readOpml } from './readOpml';
 import { writeOpml } from './writeOpml';
@@ -18,24 +17,23 @@ export const INITIAL_IMPORT_STATE = {
 };
 
 export function createOpmlService(context) {
-  const { platform, database, events, clock, feeds, publishState } = context;
-  const slicer = createTimeSlicer();
+  const { platform, database, events, clock, feeds, slicer } = context;
   let latestImportId = 0;
 
   /** Returns the podcast, or null if the listener already follows it. */
   async function subscribeToFeed({ url, title, credentials }) {
     const podcast = await database.transaction(async tx => {
       const found = await findOrCreatePodcast(tx, { feedUrl: url, title });
-      if (found.subscribed) {
-        return null;
+      if (!found.subscribed) {
+        await writeSubscription(tx, found.id, true, clock.getSyncTime());
       }
-      await writeSubscription(tx, found.id, true, clock.getSyncTime());
       return found;
     });
-    if (podcast && credentials) {
+    // An interrupted import can leave a subscription without its credentials.
+    if (credentials && !(podcast.subscribed && podcast.hasCredentials)) {
       await feeds.saveCredentials(podcast.id, credentials, url);
     }
-    return podcast;
+    return podcast.subscribed ? null : podcast;
   }
 
   /** Returns a map from each added podcast's ID to its title. */
@@ -83,7 +81,7 @@ export function createOpmlService(context) {
     const importId = ++latestImportId;
     // An earlier import that is still fetching must not overwrite this report.
     const publishProgress = state =>
-      importId === latestImportId && publishState(state);
+      importId === latestImportId && context.publishState(state);
 
     publishProgress({ ...INITIAL_IMPORT_STATE, status: 'saving' });
     const titlesById = await saveSubscriptions(opml.feeds).catch(error => {

@@ -1,10 +1,15 @@
-import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, lt, or, sql } from 'drizzle-orm';
 import { HAS_LISTENING_DATA } from './feedEpisodes';
 import { episodes, podcasts, subscriptions } from './schema';
 
+const wasInterrupted = and(
+  gt(podcasts.lastAttemptAt, podcasts.lastRefreshedAt),
+  isNull(podcasts.refreshErrorCode),
+);
+
 /**
  * Returns subscribed podcasts, longest untried first. With `refreshedBefore`,
- * only those that are older, never loaded, or last tried while offline.
+ * only those that are older, never loaded, interrupted, or last tried offline.
  */
 export async function listPodcastIdsToRefresh(db, { refreshedBefore }) {
   const isStale =
@@ -13,6 +18,7 @@ export async function listPodcastIdsToRefresh(db, { refreshedBefore }) {
       : or(
           isNull(podcasts.lastRefreshedAt),
           lt(podcasts.lastRefreshedAt, refreshedBefore),
+          wasInterrupted,
           eq(podcasts.refreshErrorCode, 'offline'),
         );
   const rows = await db
