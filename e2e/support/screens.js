@@ -49,3 +49,13 @@ export async function playToEnd(device) {
   const { durationSec } = await device.getAudio();
   await device.setAudioPosition(durationSec - 1);
 }
+
+export function importShows(device, shows) {
+  const outlines = shows.map(
+    ({ title, feedUrl }) => `<outline text="${title}" xmlUrl="${feedUrl}"/>`,
+  );
+  return device.pickFile(getButton(device.page, 'Import OPML'), {
+    name: 'podcasts.opml',
+    content: `<opml version="2.0"><body>${outlines.join('')}</body></opml>`,
+  });
+}

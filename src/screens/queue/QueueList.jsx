@@ -1,5 +1,5 @@
-import { useCallback } from 'react';
-import { StyleSheet } from 'react-native';
+import { useCallback, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { useDispatch } from 'react-redux';
 import { TAB_CONTENT_TOP_PADDING } from '../../components/TabScreen';
@@ -8,7 +8,7 @@ import { useRunAction } from '../../hooks/useRunAction';
 import { moveQueueItem } from '../../store/queueEndpoints';
 import { spacing } from '../../theme/tokens';
 import { QueueHeader } from './QueueHeader';
-import { QueueRow } from './QueueRow';
+import { getRowHeight, QueueRow } from './QueueRow';
 
 /** Leaves shorter and horizontal movements to scrolling and swiping. */
 const DRAG_ACTIVATION_DISTANCE = 14;
@@ -22,6 +22,8 @@ export function QueueList({ episodes }) {
   const dispatch = useDispatch();
   const runAction = useRunAction();
   const { barsHeight, bottomPadding } = useLayout();
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const rowHeight = getRowHeight(useWindowDimensions().fontScale);
   const lastIndex = episodes.length - 1;
 
   const renderItem = useCallback(
@@ -30,12 +32,20 @@ export function QueueList({ episodes }) {
         episode={item}
         index={getIndex()}
         lastIndex={lastIndex}
+        height={rowHeight}
         isDragging={isActive}
         onDragStart={drag}
       />
     ),
-    [lastIndex],
+    [lastIndex, rowHeight],
   );
+
+  // Known offsets let a fling reach any row of a long queue without measuring.
+  const getItemLayout = (_episodes, index) => ({
+    index,
+    length: rowHeight,
+    offset: TAB_CONTENT_TOP_PADDING + headerHeight + index * rowHeight,
+  });
 
   function saveOrder({ data, from, to }) {
     if (from !== to) {
@@ -49,12 +59,21 @@ export function QueueList({ episodes }) {
       extraData={episodes}
       keyExtractor={getEpisodeKey}
       renderItem={renderItem}
+      getItemLayout={getItemLayout}
       onDragEnd={saveOrder}
       activationDistance={DRAG_ACTIVATION_DISTANCE}
       animationConfig={DROP_SPRING}
       autoscrollThreshold={barsHeight + spacing.xl}
       windowSize={MOUNTED_SCREEN_COUNT}
-      ListHeaderComponent={<QueueHeader episodes={episodes} />}
+      ListHeaderComponent={
+        <View
+          onLayout={({ nativeEvent }) =>
+            setHeaderHeight(nativeEvent.layout.height)
+          }
+        >
+          <QueueHeader episodes={episodes} />
+        </View>
+      }
       containerStyle={styles.fill}
       style={styles.fill}
       contentContainerStyle={{

@@ -1,10 +1,7 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useDispatch } from 'react-redux';
 import { EpisodeStatusLine } from '../../components/episodes/EpisodeStatusLine';
-import { Icon } from '../../components/Icon';
 import { MediaRow } from '../../components/MediaRow';
 import { SwipeableRow } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
@@ -16,33 +13,19 @@ import { useServices } from '../../hooks/useServices';
 import { useUndoToast } from '../../hooks/useUndoToast';
 import { moveQueueItem } from '../../store/queueEndpoints';
 import { createStylesHook } from '../../theme/ThemeContext';
-import { radii, shadows, sizes, spacing } from '../../theme/tokens';
+import { radii, shadows, sizes, spacing, typography } from '../../theme/tokens';
 import { joinDetails } from '../../utils/format';
+import { DragHandle } from './DragHandle';
 
 /** How far the raised card of a dragged row extends into the gutters. */
 const CARD_OVERHANG = 10;
 
-/** Screen readers skip the handle and use the row's actions. */
-function DragHandle({ onDragStart }) {
-  const styles = useStyles();
-  // This gesture only reports the touch; the list's own gesture moves the row.
-  const touch = Gesture.Pan()
-    .manualActivation(true)
-    .runOnJS(true)
-    .onBegin(onDragStart);
-  return (
-    <GestureDetector gesture={touch}>
-      <View
-        aria-hidden
-        collapsable={false}
-        testID="drag-handle"
-        style={styles.handle}
-      >
-        <Icon icon={GripVertical} size={20} color="textSecondary" />
-      </View>
-    </GestureDetector>
-  );
-}
+const TEXT_HEIGHT =
+  typography.rowTitle.lineHeight + typography.caption.lineHeight;
+
+export const getRowHeight = fontScale =>
+  Math.max(sizes.rowArtwork, Math.ceil(TEXT_HEIGHT * fontScale)) +
+  2 * spacing.xs;
 
 /** A long podcast title is truncated, so that the time stays visible. */
 function Details({ episode, description }) {
@@ -74,6 +57,7 @@ export const QueueRow = memo(function QueueRowContent({
   episode,
   index,
   lastIndex,
+  height,
   isDragging,
   onDragStart,
 }) {
@@ -120,7 +104,7 @@ export const QueueRow = memo(function QueueRowContent({
           trailing={<DragHandle onDragStart={onDragStart} />}
           style={[
             styles.row,
-            { marginHorizontal: gutter - CARD_OVERHANG },
+            { height, marginHorizontal: gutter - CARD_OVERHANG },
             isDragging && styles.raised,
           ]}
           onPress={() => openEpisodeActions(episode.id)}
@@ -139,11 +123,4 @@ const useStyles = createStylesHook(colors => ({
   details: { flexDirection: 'row', gap: spacing.xxs },
   podcastTitle: { flexShrink: 1 },
   status: { maxWidth: '75%' },
-  handle: {
-    width: sizes.touchTarget,
-    alignSelf: 'stretch',
-    marginVertical: -spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
 }));
