@@ -216,3 +216,12 @@ test('a skip during playback is saved as progress, which sync throttles', async 
 
   expect(sources).toEqual(['progress']);
 });
+
+test('death after 4 s of listening at triple speed loses at most 5 s', async () => {
+  const app = await createPlayingApp(600, { podcast: { speed: 3 } });
+  await app.listenFor(4);
+
+  const restarted = await app.restart();
+
+  expect(restarted.getState().positionSec).toBeGreaterThanOrEqual(607);
+});

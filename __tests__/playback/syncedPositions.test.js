@@ -81,6 +81,16 @@ describe('an episode finished on another device', () => {
     expect(app.getState().episodeId).toBe(app.second.id);
     expect((await app.getStored(app.first)).played).toBe(true);
   });
+
+  test('is passed over when the car starts the queue with it', async () => {
+    const app = await createPlaybackApp();
+    await app.enqueue(app.first, app.second);
+    interceptPull(app, () => app.pullPosition(app.first, finished));
+
+    await app.sendRemote('play');
+
+    expect(app.getState().episodeId).toBe(app.second.id);
+  });
 });
 
 test('a pause during a slow pull takes effect at once, and no audio starts', async () => {

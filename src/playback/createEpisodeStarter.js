@@ -54,11 +54,12 @@ export function createEpisodeStarter(context) {
       : getStartPosition(episode);
   }
 
-  async function startAudio({ startSec, isResume }) {
+  async function startAudio({ startSec, isContinuation }) {
     const wasPlayed = state.getEpisode().played;
     const episode = await session.refreshEpisode();
-    if (isResume && startSec === undefined && episode.played && !wasPlayed) {
-      // The pull showed that another device finished it; a replay would unmark it.
+    const wasFinishedElsewhere = episode.played && !wasPlayed;
+    if (isContinuation && startSec === undefined && wasFinishedElsewhere) {
+      // The listener did not choose a replay, which would clear the mark.
       await advance();
       return;
     }
@@ -82,7 +83,7 @@ export function createEpisodeStarter(context) {
   }
 
   /** Rejects, and leaves what is playing alone, if the episode has no reachable source. */
-  async function request(episodeId, startSec) {
+  async function request(episodeId, { startSec, isFromQueue } = {}) {
     const episode = await session.readEpisode(episodeId);
     const isResume = episodeId === state.get().episodeId;
     const hasTrack = isResume && loader.getTrack() !== null;
@@ -95,7 +96,7 @@ export function createEpisodeStarter(context) {
     } else {
       await session.open(episode);
     }
-    latestRequest = { startSec, isResume };
+    latestRequest = { startSec, isContinuation: isResume || isFromQueue };
     starting = startAfterPull(latestRequest).catch(reportError);
   }
 
@@ -111,7 +112,7 @@ export function createEpisodeStarter(context) {
   async function advance() {
     const next = await findPlayableNext();
     try {
-      await (next ? request(next.id) : session.close());
+      await (next ? request(next.id, { isFromQueue: true }) : session.close());
     } catch (error) {
       await session.close();
       reportError(error);
@@ -139,7 +140,7 @@ export function createEpisodeStarter(context) {
       if (!next) {
         throw createPlaybackError('queueEmpty');
       }
-      await request(next.id);
+      await request(next.id, { isFromQueue: true });
     },
 
     /** Makes the request that is waiting for its pull start at `startSec`. */

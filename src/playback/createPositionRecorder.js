@@ -1,6 +1,7 @@
 import { saveListeningProgress } from '../storage/listeningProgress';
 
-const SAVE_INTERVAL_EVENTS = 5;
+/** Of listening time or of audio, whichever passes first. */
+const SAVE_INTERVAL_SEC = 5;
 
 /**
  * Writes positions to storage. Only a recorded position is ever written, so an
@@ -47,6 +48,9 @@ export function createPositionRecorder({
   const changesLists = ({ episodeId, played }) =>
     episodeId !== lastSaved?.episodeId || played !== lastSaved.played;
 
+  const isFarAhead = ({ positionSec }) =>
+    positionSec - lastSaved.positionSec >= SAVE_INTERVAL_SEC;
+
   /** Writes every unsaved record, with `source` as that of `positionsChanged`. Never rejects. */
   async function save(source) {
     if (unsavedById.size === 0) {
@@ -77,8 +81,10 @@ export function createPositionRecorder({
     /** Call on each progress event, which the player emits once a second. */
     async saveIfDue() {
       const isDue =
-        recordCount >= SAVE_INTERVAL_EVENTS ||
-        [...unsavedById.values()].some(changesLists);
+        recordCount >= SAVE_INTERVAL_SEC ||
+        [...unsavedById.values()].some(
+          progress => changesLists(progress) || isFarAhead(progress),
+        );
       if (isDue) {
         await save('progress');
       }

@@ -97,7 +97,7 @@ export function createTransport(context) {
         await checkStartPosition(episodeId, startSec);
       }
       if (episodeId !== state.get().episodeId || !state.isPlaying()) {
-        await starter.request(episodeId, startSec);
+        await starter.request(episodeId, { startSec });
       } else if (startSec !== undefined) {
         await seekTo(startSec);
       }
