@@ -45,9 +45,19 @@ export const filterLinks = (elements, relation) =>
     ...filterElements(elements, 'atom10:link'),
   ].filter(link => (readAttribute(link, 'rel') || 'alternate') === relation);
 
-export function readWebsiteUrl(elements, baseUrl) {
-  const url =
+const removeScheme = url => url.slice(url.indexOf(':'));
+
+/**
+ * Returns a page that is safe to share, or null. The feed's URL, `audioUrl`
+ * and a link relative to the feed's path can all hold an access token.
+ */
+export function readWebsiteUrl(elements, baseUrl, audioUrl = baseUrl) {
+  const link =
     readText(elements, 'link') ||
     readAttribute(filterLinks(elements, 'alternate')[0], 'href');
-  return resolveUrl(url, baseUrl);
+  const url =
+    (hasHttpScheme(link) || link.startsWith('/')) && resolveUrl(link, baseUrl);
+  const isPublic =
+    url && ![baseUrl, audioUrl].map(removeScheme).includes(removeScheme(url));
+  return isPublic ? url : null;
 }

@@ -123,7 +123,7 @@ export function parseItem({ text, baseUrl }, { start, end }) {
     audioType: enclosure.type || null,
     audioBytes: enclosure.byteCount,
     artworkUrl: readUrl(findElement(elements, 'itunes:image'), 'href'),
-    websiteUrl: readWebsiteUrl(elements, baseUrl),
+    websiteUrl: readWebsiteUrl(elements, baseUrl, enclosure.absoluteUrl),
     chaptersUrl: readUrl(findElement(elements, 'podcast:chapters'), 'url'),
     transcriptUrl: readUrl(transcript, 'url'),
     transcriptType: readAttribute(transcript, 'type') || null,
