@@ -25,6 +25,7 @@ export function OverlayProvider({ children }) {
 
     /** Resolves with the `value` of the pressed action, or null when dismissed. */
     function choose(options) {
+      Keyboard.dismiss();
       return new Promise(resolve => {
         const onClose = value => {
           setDialog(null);
@@ -61,8 +62,13 @@ export function OverlayProvider({ children }) {
   const isModal = sheet !== null || dialog !== null;
   return (
     <OverlaysContext value={overlays}>
-      <View aria-hidden={isModal} style={styles.fill}>
-        <View aria-hidden={isPlayerOpen} style={styles.fill}>
+      {/* A collapsable view gains a native view with aria-hidden, which would re-parent every screen. */}
+      <View aria-hidden={isModal} collapsable={false} style={styles.fill}>
+        <View
+          aria-hidden={isPlayerOpen}
+          collapsable={false}
+          style={styles.fill}
+        >
           {children}
         </View>
         <PlayerOverlay isOpen={isPlayerOpen} onClose={overlays.closePlayer} />
