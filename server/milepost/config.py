@@ -44,7 +44,6 @@ DEFAULT_CONFIG: dict[str, Any] = {
         # Keeps search terms and keys out of logged exceptions.
         "hide_parameters": True,
         "max_overflow": 0,
-        "pool_pre_ping": True,
         "pool_size": 10,
         "pool_timeout": 5,
     },

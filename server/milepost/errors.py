@@ -1,7 +1,7 @@
 """The one error shape of the API, and the handlers that convert every failure to it."""
 
 import logging
-from collections.abc import Iterator
+from collections.abc import Iterable, Iterator
 from enum import Enum
 from typing import Any
 
@@ -93,12 +93,16 @@ def create_error_response(error: ApiError) -> Response:
     return response
 
 
+def format_field_path(path: Iterable[int | str]) -> str:
+    return ".".join(map(str, path)) or "body"
+
+
 def flatten_field_errors(
     messages: Any, path: tuple[str, ...] = ()
 ) -> Iterator[tuple[str, list[str]]]:
     """Yield (dotted path, messages) pairs from marshmallow's nested error dictionary."""
     if not isinstance(messages, dict):
-        yield ".".join(path) or "body", messages
+        yield format_field_path(path), messages
         return
     for key, nested_messages in messages.items():
         nested_path = path if key == ma.exceptions.SCHEMA else (*path, str(key))

@@ -17,14 +17,15 @@ logger = logging.getLogger(__name__)
 
 SYNC_CHANGED_EVENT = "sync_changed"
 REDIS_RETRY_SECONDS = 5
+# Every process reads every message, so a busy process merges its uploads into one per interval.
+MIN_PUBLISH_INTERVAL_SECONDS = 0.025
 
 
 def notify_devices(token_ids: Sequence[UUID]) -> None:
-    """Ask the devices to pull. Runs in the background, so Redis never delays an upload."""
+    """Ask the devices to pull."""
     if token_ids:
-        server = current_app.extensions["socketio"].server
-        rooms = [str(token_id) for token_id in token_ids]
-        server.start_background_task(server.emit, SYNC_CHANGED_EVENT, to=rooms)
+        manager = current_app.extensions["socketio"].server.manager
+        manager.notify_rooms([str(token_id) for token_id in token_ids])
 
 
 def disconnect_devices(token_ids: Sequence[UUID]) -> None:
@@ -34,9 +35,13 @@ def disconnect_devices(token_ids: Sequence[UUID]) -> None:
 
 
 class LocalClientManager(Manager):
-    """Disconnects the sockets of a room when the room is closed."""
+    """Reaches the sockets of this process."""
+
+    def notify_rooms(self, rooms: list[str]) -> None:
+        self.server.emit(SYNC_CHANGED_EVENT, to=rooms)
 
     def close_room(self, room: str, namespace: str) -> None:
+        """Also disconnects the room's sockets."""
         for socket_id, _ in list(self.get_participants(namespace, room)):
             self.server.disconnect(socket_id, namespace, ignore_queue=True)
         super().close_room(room, namespace)
@@ -55,6 +60,24 @@ class RedisClientManager(PubSubManager, LocalClientManager):
         self._subscriber_pool = ConnectionPool.from_url(
             redis_url, **{**REDIS_TIMEOUTS, "socket_timeout": None}, socket_keepalive=True
         )
+        self._pending_rooms: set[str] = set()
+        self._is_publishing = False
+
+    def notify_rooms(self, rooms: list[str]) -> None:
+        """Publishes in the background, so that Redis never delays an upload."""
+        self._pending_rooms.update(rooms)
+        if not self._is_publishing:
+            self._is_publishing = True
+            self.server.start_background_task(self._publish_pending_rooms)
+
+    def _publish_pending_rooms(self) -> None:
+        try:
+            while self._pending_rooms:
+                rooms, self._pending_rooms = list(self._pending_rooms), set()
+                super().notify_rooms(rooms)
+                self.server.sleep(MIN_PUBLISH_INTERVAL_SECONDS)
+        finally:
+            self._is_publishing = False
 
     def _publish(self, data: dict[str, Any]) -> None:
         try:

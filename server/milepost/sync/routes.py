@@ -3,14 +3,15 @@ from typing import Any
 
 from flask import Response, jsonify, request
 
-from milepost.api import BEARER_AUTH, BODY_ERRORS, Blueprint
+from milepost.api import BEARER_AUTH, BODY_ERRORS
 from milepost.auth.tokens import Claims, signed_token_required
 from milepost.errors import ErrorCode
 from milepost.extensions import limiter
 from milepost.sync import pull, schemas, upload
 from milepost.timestamps import format_timestamp
+from milepost.typed_blueprint import TypedBlueprint
 
-blueprint = Blueprint("sync", __name__, description="Subscriptions and listening positions")
+blueprint = TypedBlueprint("sync", __name__, description="Subscriptions and listening positions")
 
 UPLOAD_ERRORS = (
     *BODY_ERRORS,
@@ -30,21 +31,21 @@ def is_sync_request() -> bool:
 @blueprint.route("/sync")
 @blueprint.doc(security=BEARER_AUTH)
 @signed_token_required
-@blueprint.arguments(schemas.PullQuerySchema(), location="query")
-@blueprint.response(200, schemas.SyncPageSchema)
+@blueprint.typed_query(schemas.PullQuery)
+@blueprint.typed_response(schemas.SyncPage)
 @blueprint.errors(
     ErrorCode.INVALID_TOKEN, ErrorCode.SERVICE_UNAVAILABLE, ErrorCode.VALIDATION_FAILED
 )
-def pull_changes(claims: Claims, query: dict[str, datetime]) -> Response:
-    """Return up to 1,000 records that changed after the cursor, oldest change first."""
+def pull_changes(claims: Claims, query: schemas.PullQuery) -> Response:
+    """Return up to 1,000 records that changed after `since`, the previous page's `cursor`."""
     return _respond_with_server_time(pull.read_page(claims, query.get("since", schemas.EPOCH)))
 
 
 @blueprint.route("/sync/subscriptions", methods=["PUT"])
 @blueprint.doc(security=BEARER_AUTH)
 @signed_token_required
-@blueprint.arguments(schemas.SubscriptionSchema(many=True))
-@blueprint.response(200, schemas.UploadResultSchema)
+@blueprint.typed_body(schemas.SubscriptionBatch)
+@blueprint.typed_response(schemas.UploadResult)
 @blueprint.errors(*UPLOAD_ERRORS)
 def upload_subscriptions(claims: Claims, batch: list[upload.Record]) -> Response:
     """Merge up to 500 subscriptions. The greater (updatedAt, subscribed) wins."""
@@ -55,8 +56,8 @@ def upload_subscriptions(claims: Claims, batch: list[upload.Record]) -> Response
 @blueprint.route("/sync/positions", methods=["PUT"])
 @blueprint.doc(security=BEARER_AUTH)
 @signed_token_required
-@blueprint.arguments(schemas.PositionSchema(many=True))
-@blueprint.response(200, schemas.UploadResultSchema)
+@blueprint.typed_body(schemas.PositionBatch)
+@blueprint.typed_response(schemas.UploadResult)
 @blueprint.errors(*UPLOAD_ERRORS)
 def upload_positions(claims: Claims, batch: list[upload.Record]) -> Response:
     """Merge up to 500 positions. The greater (updatedAt, played, positionSec) wins."""

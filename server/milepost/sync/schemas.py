@@ -1,9 +1,12 @@
 from datetime import UTC, datetime, timedelta
-from typing import Any
+from typing import Annotated, NotRequired
 
-from marshmallow import Schema, ValidationError, fields, pre_load, validate
+from pydantic import AfterValidator, BeforeValidator, ConfigDict, Field, with_config
+from pydantic.alias_generators import to_camel
+from pydantic_core import PydanticCustomError
 
-from milepost.api import RequestSchema
+# Before Python 3.12, pydantic does not accept typing.TypedDict.
+from typing_extensions import TypedDict
 
 MAX_BATCH_SIZE = 500
 MAX_FEED_URL_LENGTH = 4096
@@ -11,90 +14,78 @@ MAX_POSITION_SEC = 2**31 - 1
 EPOCH = datetime(1970, 1, 1, tzinfo=UTC)
 MAX_TIMESTAMP = datetime(9999, 1, 1, tzinfo=UTC)
 
+# Requests may have unknown fields, so that a newer app works with an older server.
+REQUEST_CONFIG = ConfigDict(alias_generator=to_camel, extra="ignore")
+RESPONSE_CONFIG = ConfigDict(alias_generator=to_camel, extra="forbid")
 
-class KeyField(fields.String):
-    def __init__(self, data_key: str) -> None:
-        super().__init__(
-            required=True,
-            data_key=data_key,
-            validate=[
-                validate.Length(equal=64),
-                validate.Regexp("^[0-9a-f]{64}$", error="Must be lowercase hexadecimal."),
-            ],
+
+def _parse_timestamp(value: str) -> datetime:
+    """Return UTC, because PostgreSQL accepts fewer offsets than ISO 8601 does."""
+    try:
+        moment = datetime.fromisoformat(value)
+        is_in_range = EPOCH <= moment < MAX_TIMESTAMP
+    except (TypeError, ValueError):
+        raise PydanticCustomError("timestamp", "Must be an ISO 8601 time with an offset.") from None
+    if not is_in_range:
+        raise PydanticCustomError("timestamp", "Must be between the years 1970 and 9998.")
+    return moment.astimezone(UTC)
+
+
+def _truncate_to_milliseconds(moment: datetime) -> datetime:
+    """Makes the server order records exactly as the app does."""
+    excess = moment.microsecond % 1000
+    return moment - timedelta(microseconds=excess) if excess else moment
+
+
+def _reject_oversize_batch(body: object) -> object:
+    if isinstance(body, list) and len(body) > MAX_BATCH_SIZE:
+        raise PydanticCustomError(
+            "batch_size", "Must have at most {limit} records.", {"limit": MAX_BATCH_SIZE}
         )
+    return body
 
 
-class FlagField(fields.Boolean):
-    def __init__(self) -> None:
-        super().__init__(required=True, truthy={True}, falsy={False})
+Key = Annotated[str, Field(min_length=64, max_length=64, pattern="^[0-9a-f]{64}$")]
+Timestamp = Annotated[datetime, BeforeValidator(_parse_timestamp)]
+UpdatedAt = Annotated[Timestamp, AfterValidator(_truncate_to_milliseconds)]
 
 
-class TimestampField(fields.AwareDateTime):
-    """Loads UTC, because PostgreSQL accepts fewer offsets than ISO 8601 does."""
-
-    def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
-        moment = super()._deserialize(*args, **kwargs)
-        if not EPOCH <= moment < MAX_TIMESTAMP:
-            raise ValidationError("Must be between the years 1970 and 9998.")
-        return moment.astimezone(UTC)
-
-
-class UpdatedAtField(TimestampField):
-    """Truncates to milliseconds, so that the server orders records exactly as the app does."""
-
-    def _deserialize(self, *args: Any, **kwargs: Any) -> datetime:
-        moment = super()._deserialize(*args, **kwargs)
-        excess = moment.microsecond % 1000
-        return moment - timedelta(microseconds=excess) if excess else moment
+@with_config(REQUEST_CONFIG)
+class Subscription(TypedDict):
+    updated_at: UpdatedAt
+    feed_key: Key
+    feed_url: Annotated[
+        str, Field(max_length=MAX_FEED_URL_LENGTH, pattern="^[Hh][Tt][Tt][Pp][Ss]?://.")
+    ]
+    subscribed: bool
 
 
-class RecordSchema(RequestSchema):
-    updated_at = UpdatedAtField(required=True, data_key="updatedAt")
-
-    @pre_load(pass_collection=True)
-    def reject_oversize_batch(self, body: Any, **kwargs: Any) -> Any:
-        if isinstance(body, list) and len(body) > MAX_BATCH_SIZE:
-            raise ValidationError(f"Must have at most {MAX_BATCH_SIZE} records.")
-        return body
+@with_config(REQUEST_CONFIG)
+class Position(TypedDict):
+    updated_at: UpdatedAt
+    episode_key: Key
+    position_sec: Annotated[int, Field(ge=0, le=MAX_POSITION_SEC)]
+    played: bool
 
 
-class SubscriptionSchema(RecordSchema):
-    feed_key = KeyField("feedKey")
-    feed_url = fields.String(
-        required=True,
-        data_key="feedUrl",
-        validate=[
-            validate.Length(max=MAX_FEED_URL_LENGTH),
-            validate.Regexp("^[Hh][Tt][Tt][Pp][Ss]?://.", error="Must be an HTTP or HTTPS URL."),
-        ],
-    )
-    subscribed = FlagField()
+SubscriptionBatch = Annotated[list[Subscription], BeforeValidator(_reject_oversize_batch)]
+PositionBatch = Annotated[list[Position], BeforeValidator(_reject_oversize_batch)]
 
 
-class PositionSchema(RecordSchema):
-    episode_key = KeyField("episodeKey")
-    position_sec = fields.Integer(
-        required=True,
-        strict=True,
-        data_key="positionSec",
-        validate=validate.Range(0, MAX_POSITION_SEC),
-    )
-    played = FlagField()
+@with_config(REQUEST_CONFIG)
+class PullQuery(TypedDict):
+    since: NotRequired[Timestamp]
 
 
-class PullQuerySchema(RequestSchema):
-    since = TimestampField(
-        metadata={"description": "The `cursor` of the previous page. Omit it to start over."},
-    )
+@with_config(RESPONSE_CONFIG)
+class UploadResult(TypedDict):
+    server_time: datetime
 
 
-class UploadResultSchema(Schema):
-    server_time = fields.AwareDateTime(required=True, data_key="serverTime")
-
-
-class SyncPageSchema(Schema):
-    subscriptions = fields.List(fields.Nested(SubscriptionSchema), required=True)
-    positions = fields.List(fields.Nested(PositionSchema), required=True)
-    cursor = fields.String(required=True)
-    has_more = fields.Boolean(required=True, data_key="hasMore")
-    server_time = fields.AwareDateTime(required=True, data_key="serverTime")
+@with_config(RESPONSE_CONFIG)
+class SyncPage(TypedDict):
+    subscriptions: list[Subscription]
+    positions: list[Position]
+    cursor: str
+    has_more: bool
+    server_time: datetime
