@@ -1,5 +1,7 @@
 import axios, { AxiosError } from 'axios';
 
+const NOT_MODIFIED = 304;
+
 /** An axios instance over `fetchResource` that reports as the phone's XMLHttpRequest does. */
 export function createHttpClient(fetchResource) {
   async function sendRequest(request) {
@@ -10,7 +12,10 @@ export function createHttpClient(fetchResource) {
         signal: request.signal,
       });
       request.responseURL = response.url;
-      return response;
+      // Chromium gives a 304 a body stream, which axios fails to wrap for progress.
+      return response.status === NOT_MODIFIED
+        ? new Response(null, response)
+        : response;
     } catch (error) {
       request.signal.throwIfAborted();
       throw error;
