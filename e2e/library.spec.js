@@ -1,6 +1,7 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/account';
 import {
+  getEpisodeRows,
   getRow,
   openPodcast,
   runEpisodeAction,
@@ -8,9 +9,6 @@ import {
 } from './support/screens';
 
 const NEWEST_TITLE = 'The night the harbour froze';
-
-const getEpisodeRows = page =>
-  page.getByRole('button', { name: /^Actions for / });
 
 test.beforeEach(({ device }) =>
   device.subscribe('long-ago-today', 'deep-water'),
@@ -28,6 +26,29 @@ test('New lists only the episode published after subscribing', async ({
 
   await expect(getRow(page, 'Fresh from the trench')).toBeVisible();
   await expect(getEpisodeRows(page)).toHaveCount(1);
+});
+
+test('Refresh all says when no feed has changed', async ({ page }) => {
+  await getButton(page, 'Library options').click();
+  await getButton(page, 'Refresh all').click();
+
+  await expect(page.getByRole('status')).toHaveText('No new episodes.');
+});
+
+test('the offline notice opens Downloads', async ({ device, page }) => {
+  await device.setSwitches({ isOffline: true });
+
+  await getButton(page.getByRole('alert'), 'View').click();
+
+  await expect(page.getByText('No downloads yet')).toBeVisible();
+});
+
+test('an empty library offers signing in', async ({ createDevice }) => {
+  const { page } = await createDevice();
+
+  await getButton(page, 'I have an account').click();
+
+  await expect(page.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
 
 test('a paused episode appears in In progress and in the history', async ({

@@ -1,6 +1,8 @@
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/account';
+import { getButton, getField } from './support/account';
+import { expectPlayingFrom } from './support/player';
 import {
+  getEpisodeRows,
   getRow,
   openPodcast,
   runEpisodeAction,
@@ -8,12 +10,6 @@ import {
 } from './support/screens';
 
 const NEWEST_TITLE = 'The night the harbour froze';
-
-const getEpisodeRows = page =>
-  page.getByRole('button', { name: /^Actions for / });
-
-const getSharedLinks = device =>
-  device.evaluate(({ platform }) => platform.share.sharedLinks);
 
 async function scrollUntilVisible(page, locator) {
   await page.mouse.move(195, 500);
@@ -46,20 +42,59 @@ test.describe('a subscribed podcast', () => {
     ).toBeInViewport();
   });
 
-  test('shares its web page', async ({ device, page }) => {
-    await runPodcastAction(page, 'Share');
+  test('reports the episodes that a refresh adds', async ({
+    page,
+    publisher,
+  }) => {
+    publisher.publishEpisode('long-ago-today');
 
-    await expect
-      .poll(() => getSharedLinks(device))
-      .toMatchObject([{ title: 'Long Ago Today' }]);
+    await runPodcastAction(page, 'Refresh');
+
+    await expect(page.getByRole('status')).toHaveText('1 new episode.');
   });
 
-  test("shares an episode's web page", async ({ device, page }) => {
-    await runEpisodeAction(page, NEWEST_TITLE, 'Share');
+  test('shows its title in the bar once scrolled', async ({ page }) => {
+    const titles = page
+      .getByText('Long Ago Today', { exact: true })
+      .filter({ visible: true });
+    const titleCount = await titles.count();
 
-    await expect
-      .poll(() => getSharedLinks(device))
-      .toMatchObject([{ title: `${NEWEST_TITLE} · Long Ago Today` }]);
+    await page.mouse.move(195, 500);
+    await page.mouse.wheel(0, 300);
+
+    await expect(titles).toHaveCount(titleCount + 1);
+  });
+
+  test("plays from a chapter on an episode's screen", async ({
+    device,
+    page,
+  }) => {
+    await getRow(page, NEWEST_TITLE).click();
+
+    await getButton(page, 'The ice road, 9:24').click();
+
+    await expectPlayingFrom(device, 564);
+  });
+
+  test.describe('with a typed feed URL', () => {
+    test.beforeEach(async ({ page }) => {
+      await runPodcastAction(page, 'Podcast settings');
+      await getButton(page, 'Address and password').click();
+      await getField(page, 'Feed URL').fill('typed');
+      await getButton(page, 'Back').click();
+    });
+
+    test('keeps the text when Back is cancelled', async ({ page }) => {
+      await getButton(page, 'Cancel').click();
+
+      await expect(getField(page, 'Feed URL')).toHaveValue('typed');
+    });
+
+    test('goes back once the text is discarded', async ({ page }) => {
+      await getButton(page, 'Discard').click();
+
+      await expect(getButton(page, 'Address and password')).toBeVisible();
+    });
   });
 
   test('shows the cause of a failed refresh and keeps its episodes', async ({
@@ -105,6 +140,20 @@ test('a feed link from another app opens its podcast', async ({
   await device.openLink(`feed:${feedUrl}`);
 
   await expect(getRow(page, NEWEST_TITLE)).toBeVisible();
+});
+
+test('a feed that has never loaded is named by its host', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const { feedUrl } = publisher.getShow('back-room');
+
+  await device.openLink(feedUrl);
+
+  await expect(
+    page.getByRole('heading', { name: new URL(feedUrl).host }),
+  ).toBeVisible();
 });
 
 test('a private feed loads once its password is entered', async ({

@@ -43,3 +43,39 @@ test('a failed search can be retried', async ({ page }) => {
 
   await expect(getRow(page, 'Long Ago Today')).toBeVisible();
 });
+
+test('the next search after a failure does not show the old error', async ({
+  page,
+}) => {
+  await page.route('**/search?*', route => route.abort(), { times: 1 });
+  await searchFor(page, 'history');
+  await expect(page.getByText('Search unavailable, try again.')).toBeVisible();
+
+  await page.getByRole('searchbox').fill('kitchens');
+
+  expect(await page.getByText('Search unavailable').count()).toBe(0);
+});
+
+test('a result is subscribed from the list, and is then marked', async ({
+  page,
+}) => {
+  await searchFor(page, 'history');
+
+  await getButton(page, 'Subscribe to Long Ago Today').click();
+
+  await expect(getRow(page, 'Long Ago Today')).toContainText('Subscribed');
+});
+
+test('subscribing to a result with a dead feed names the cause', async ({
+  page,
+  publisher,
+}) => {
+  publisher.setFaults('long-ago-today', ['feedGone']);
+  await searchFor(page, 'history');
+
+  await getButton(page, 'Subscribe to Long Ago Today').click();
+
+  await expect(page.getByRole('status')).toHaveText(
+    'The publisher has removed this feed.',
+  );
+});

@@ -1,6 +1,12 @@
-import { palettes, placeholderArtwork } from '../../src/theme/tokens';
+import {
+  palettes,
+  placeholderArtwork,
+  withOpacity,
+} from '../../src/theme/tokens';
 
 const MIN_CONTRAST = 4.5;
+const MIN_ICON_CONTRAST = 3;
+const EXTREME_ARTWORK_COLORS = ['#000000', '#ffffff'];
 
 const PAIRS = [
   ...['background', 'surface', 'bar'].flatMap(background =>
@@ -54,6 +60,31 @@ describe.each(Object.entries(palettes))('the %s theme', (_, colors) => {
     expect(
       getContrast(colors[text], colors[background], colors.background),
     ).toBeGreaterThanOrEqual(MIN_CONTRAST);
+  });
+
+  test('has visible accent icons on accentSurface', () => {
+    expect(
+      getContrast(colors.accent, colors.accentSurface, colors.background),
+    ).toBeGreaterThanOrEqual(MIN_ICON_CONTRAST);
+  });
+
+  // A backdrop fades downward, and only primary text lies in its upper half.
+  describe.each(EXTREME_ARTWORK_COLORS)('over %s artwork', artworkColor => {
+    test.each([
+      ['textPrimary', 'top', 1],
+      ['textSecondary', 'middle', 0.5],
+    ])(
+      'has readable %s at the %s of a backdrop',
+      (text, _location, fraction) => {
+        const backdrop = withOpacity(
+          artworkColor,
+          colors.backdropOpacity * fraction,
+        );
+        expect(
+          getContrast(colors[text], backdrop, colors.background),
+        ).toBeGreaterThanOrEqual(MIN_CONTRAST);
+      },
+    );
   });
 });
 

@@ -59,3 +59,6 @@ export function importShows(device, shows) {
     content: `<opml version="2.0"><body>${outlines.join('')}</body></opml>`,
   });
 }
+
+export const getEpisodeRows = page =>
+  page.getByRole('button', { name: /^Actions for / });

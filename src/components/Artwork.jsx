@@ -1,3 +1,4 @@
+import Podcast from 'lucide-react-native/icons/podcast';
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { useArtworkUri } from '../hooks/useArtworkUri';
@@ -39,7 +40,7 @@ export function Artwork({
   const titleSize = {
     margin: size * 0.1,
     fontSize: size * 0.14,
-    lineHeight: size * 0.17,
+    lineHeight: size * 0.18,
   };
 
   return (
@@ -51,6 +52,15 @@ export function Artwork({
       >
         {title}
       </Text>
+      {title === '' && (
+        <View style={styles.glyph}>
+          <Podcast
+            size={size * 0.4}
+            strokeWidth={1.5}
+            color={placeholderArtwork.text}
+          />
+        </View>
+      )}
       {uri && (
         <Image
           key={uri}
@@ -66,5 +76,11 @@ export function Artwork({
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', justifyContent: 'flex-end' },
   title: { fontFamily: fonts.bold, color: placeholderArtwork.text },
+  glyph: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   image: { position: 'absolute', top: 0, left: 0 },
 });

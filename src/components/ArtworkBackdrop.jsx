@@ -1,16 +1,18 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { useArtworkUri } from '../hooks/useArtworkUri';
+import { useColors } from '../theme/ThemeContext';
 import { getPlaceholderColor } from './Artwork';
 import { BackgroundFade } from './BackgroundFade';
 
-/** Blurred artwork that fades into the background. `intensity` is its opacity at the top. */
-export function ArtworkBackdrop({ source, intensity, style }) {
+/** Blurred artwork that fades into the background. */
+export function ArtworkBackdrop({ source }) {
+  const { backdropOpacity } = useColors();
   const uri = useArtworkUri(source);
   const backgroundColor = getPlaceholderColor(
     source.podcastTitle ?? source.title,
   );
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop, style]}>
+    <View aria-hidden style={[StyleSheet.absoluteFill, styles.backdrop]}>
       <View style={[styles.artwork, { backgroundColor }]}>
         {uri && (
           <Image
@@ -21,7 +23,7 @@ export function ArtworkBackdrop({ source, intensity, style }) {
           />
         )}
       </View>
-      <BackgroundFade topOpacity={1 - intensity} opaqueOffset={0.95} />
+      <BackgroundFade topOpacity={1 - backdropOpacity} opaqueOffset={0.95} />
     </View>
   );
 }

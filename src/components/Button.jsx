@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+import { useIsNarrow } from '../hooks/useLayout';
 import { createStylesHook, useColors } from '../theme/ThemeContext';
 import { radii, sizes, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
@@ -26,6 +27,8 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[variant];
+  const narrowStyle =
+    useIsNarrow() && (isSmall ? styles.narrowSmall : styles.narrow);
   return (
     <ScalePressable
       aria-label={label}
@@ -35,7 +38,14 @@ export function Button({
       style={[styles.target, disabled && styles.disabled, style]}
       {...props}
     >
-      <View style={[styles.capsule, styles[variant], isSmall && styles.small]}>
+      <View
+        style={[
+          styles.capsule,
+          isSmall && styles.small,
+          narrowStyle,
+          styles[variant],
+        ]}
+      >
         {isLoading && <ActivityIndicator size={18} color={colors[color]} />}
         {icon && !isLoading && <Icon icon={icon} size={18} color={color} />}
         <Text
@@ -51,7 +61,11 @@ export function Button({
 }
 
 const useStyles = createStylesHook(colors => ({
-  target: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  target: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
   capsule: {
     minHeight: 46,
     flexDirection: 'row',
@@ -65,6 +79,8 @@ const useStyles = createStylesHook(colors => ({
     borderColor: 'transparent',
   },
   small: { minHeight: 34, paddingHorizontal: 14 },
+  narrow: { paddingHorizontal: spacing.sm },
+  narrowSmall: { paddingHorizontal: 9 },
   label: { flexShrink: 1, textAlign: 'center' },
   primary: { backgroundColor: colors.accent },
   secondary: { backgroundColor: colors.surface, borderColor: colors.border },

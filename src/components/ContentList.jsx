@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { RefreshControl } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { useScrollListener } from '../hooks/useScrollListener';
 import { useColors } from '../theme/ThemeContext';
 
 const getItemKey = item => String(item.id);
@@ -18,6 +19,7 @@ export function ContentList({
 }) {
   const colors = useColors();
   const { gutter, bottomPadding } = useLayout();
+  const handleScroll = useScrollListener();
   return (
     <FlashList
       keyExtractor={getItemKey}
@@ -25,6 +27,7 @@ export function ContentList({
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={UNANCHORED}
       onEndReachedThreshold={2}
+      onScroll={handleScroll}
       contentContainerStyle={{
         paddingTop: topPadding,
         paddingHorizontal: gutter + gutterOffset,

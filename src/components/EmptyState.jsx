@@ -9,19 +9,23 @@ import { Text } from './Text';
 
 const MIN_HEIGHT_FOR_ILLUSTRATION = 640;
 
-function Illustration({ icon, sideIcons: [leftIcon, rightIcon] = [] }) {
+function SideTile({ icon, style }) {
+  return (
+    <View style={[useStyles().tile, style]}>
+      <Icon icon={icon} size={38} color="accent" />
+    </View>
+  );
+}
+
+function Illustration({ icon, sideIcons }) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.illustration}>
-      <View style={[styles.tile, styles.leftTile]}>
-        {leftIcon && <Icon icon={leftIcon} size={38} color="accent" />}
-      </View>
+      {sideIcons && <SideTile icon={sideIcons[0]} style={styles.leftTile} />}
       <View style={[styles.tile, styles.centerTile]}>
         <Icon icon={icon} size={40} color="accent" />
       </View>
-      <View style={[styles.tile, styles.rightTile]}>
-        {rightIcon && <Icon icon={rightIcon} size={38} color="accent" />}
-      </View>
+      {sideIcons && <SideTile icon={sideIcons[1]} style={styles.rightTile} />}
     </View>
   );
 }
@@ -75,7 +79,7 @@ const useStyles = createStylesHook(colors => ({
     gap: spacing.xs,
     paddingVertical: spacing.xl,
   },
-  illustration: { flexDirection: 'row', marginBottom: spacing.xxl },
+  illustration: { flexDirection: 'row', marginVertical: spacing.xxl },
   tile: {
     width: 102,
     height: 102,
@@ -94,7 +98,7 @@ const useStyles = createStylesHook(colors => ({
   },
   leftTile: { transform: [{ translateY: 14 }, { rotate: '-10deg' }] },
   rightTile: { transform: [{ translateY: 14 }, { rotate: '10deg' }] },
-  text: { maxWidth: 310, textAlign: 'center' },
+  text: { maxWidth: 290, textAlign: 'center' },
   actions: {
     width: '100%',
     maxWidth: 266,

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useColors } from '../theme/ThemeContext';
 
 /** Draws a lucide `icon` in a palette `color`. */
@@ -14,6 +15,11 @@ export function Icon({
       color={colors[color]}
       fill={isFilled ? colors[color] : 'none'}
       strokeWidth={1.8}
+      style={styles.glyph}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  glyph: { flexShrink: 0 },
+});

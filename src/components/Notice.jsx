@@ -19,17 +19,25 @@ export function Notice({
   return (
     <Card role="alert" style={[styles.card, style]}>
       <Icon icon={icon} size={20} color={isError ? 'danger' : 'accent'} />
-      <View style={styles.text}>
-        <Text variant="rowTitle">{title}</Text>
-        {message && (
-          <Text variant="caption" color="textSecondary">
-            {message}
-          </Text>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Text variant="rowTitle">{title}</Text>
+          {message && (
+            <Text variant="caption" color="textSecondary">
+              {message}
+            </Text>
+          )}
+        </View>
+        {actionLabel && (
+          <Button
+            isSmall
+            variant="text"
+            label={actionLabel}
+            style={styles.action}
+            onPress={onAction}
+          />
         )}
       </View>
-      {actionLabel && (
-        <Button isSmall variant="text" label={actionLabel} onPress={onAction} />
-      )}
     </Card>
   );
 }
@@ -41,5 +49,14 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
-  text: { flex: 1, gap: 2 },
+  // The action moves below the text where it would squeeze the text.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 168, gap: 2 },
+  action: { marginHorizontal: -spacing.xs, marginVertical: -spacing.xxs },
 });

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { DetailScreen } from './DetailScreen';
 import { EmptyState, ErrorState } from './EmptyState';
 import { ScrollContent } from './ScrollContent';
-import { SkeletonRows } from './Skeleton';
+import { SkeletonDetails } from './Skeleton';
 
 /** Stands in for a detail screen whose `query` is loading, has failed or found no row. */
 export function PendingScreen({ query, missingTitle }) {
@@ -11,7 +11,7 @@ export function PendingScreen({ query, missingTitle }) {
       return <ErrorState error={query.error} onRetry={query.refetch} />;
     }
     return query.isFetching ? (
-      <SkeletonRows />
+      <SkeletonDetails />
     ) : (
       <EmptyState
         icon={SearchX}

@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLayout } from '../hooks/useLayout';
+import { useScrollListener } from '../hooks/useScrollListener';
 import { spacing } from '../theme/tokens';
 import { Text } from './Text';
 
@@ -12,9 +13,12 @@ export function ScrollContent({
   ...props
 }) {
   const { gutter, bottomPadding } = useLayout();
+  const handleScroll = useScrollListener();
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={32}
+      onScroll={handleScroll}
       contentContainerStyle={[
         styles.content,
         {

@@ -41,7 +41,14 @@ function RowLabel({ label, description, color }) {
   );
 }
 
-export function LinkRow({ label, description, value, color, onPress }) {
+export function LinkRow({
+  icon = ChevronRight,
+  label,
+  description,
+  value,
+  color,
+  onPress,
+}) {
   return (
     <RowPressable
       aria-label={value ? `${label}, ${value}` : label}
@@ -55,7 +62,7 @@ export function LinkRow({ label, description, value, color, onPress }) {
           {value}
         </Text>
       )}
-      <Icon icon={ChevronRight} size={18} color="textSecondary" />
+      <Icon icon={icon} size={18} color="textSecondary" />
     </RowPressable>
   );
 }

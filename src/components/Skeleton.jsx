@@ -28,6 +28,23 @@ export function SkeletonRows({ rowCount = 6, hasArtwork = true }) {
   );
 }
 
+/** The outline of a podcast or an episode: artwork and a title, above lines of text. */
+export function SkeletonDetails() {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.header}>
+        <SkeletonBlock width={112} height={112} />
+        <View style={styles.lines}>
+          <SkeletonBlock width="40%" />
+          <SkeletonBlock width="84%" height={24} />
+        </View>
+      </View>
+      <SkeletonRows hasArtwork={false} />
+    </>
+  );
+}
+
 const useStyles = createStylesHook(colors => ({
   block: { borderRadius: radii.artwork, backgroundColor: colors.border },
   row: {
@@ -35,6 +52,12 @@ const useStyles = createStylesHook(colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.md,
+    marginBottom: spacing.md,
   },
   lines: { flex: 1, gap: spacing.xs },
 }));

@@ -9,12 +9,12 @@ import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useSelector } from 'react-redux';
-import { getEpisodeShareUrl } from '../library/shareUrls';
 import { formatBytes, joinDetails } from '../utils/format';
 import { useMarkAllPlayed } from './useMarkAllPlayed';
-import { useServices } from './useServices';
-import { useUndoToast } from './useUndoToast';
 import { useOverlays } from './useOverlays';
+import { useServices } from './useServices';
+import { useShare } from './useShare';
+import { useUndoToast } from './useUndoToast';
 
 function createDownloadAction(episode, downloads) {
   const remove = () => downloads.remove(episode.id);
@@ -44,14 +44,14 @@ function createDownloadAction(episode, downloads) {
 
 /** Returns an episode's actions as `{icon, label, onPress}`; one that does not apply is null. */
 export function useEpisodeActions(episode) {
-  const { queue, downloads, library, platform } = useServices();
+  const { queue, downloads, library } = useServices();
   const { showToast } = useOverlays();
   const showUndoToast = useUndoToast();
   const markAllPlayed = useMarkAllPlayed();
   const isLoaded = useSelector(
     state => state.playback.episodeId === episode.id,
   );
-  const shareUrl = getEpisodeShareUrl(episode);
+  const { shareEpisode } = useShare();
 
   const playNext = {
     icon: ListStart,
@@ -75,15 +75,6 @@ export function useEpisodeActions(episode) {
     async onPress() {
       showUndoToast('Removed from queue', await queue.remove(episode.id));
     },
-  };
-  const share = {
-    icon: Share,
-    label: 'Share',
-    onPress: () =>
-      platform.share.shareLink({
-        title: joinDetails(episode.title, episode.podcastTitle),
-        url: shareUrl,
-      }),
   };
   const toggleQueued = episode.isQueued ? removeFromQueue : addToQueue;
 
@@ -110,6 +101,10 @@ export function useEpisodeActions(episode) {
           publishedBefore: episode.publishedAt,
         }),
     },
-    share: shareUrl ? share : null,
+    share: {
+      icon: Share,
+      label: 'Share',
+      onPress: () => shareEpisode(episode),
+    },
   };
 }

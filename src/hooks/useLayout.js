@@ -7,6 +7,10 @@ export const RootSizeContext = createContext({ width: 0, height: 0 });
 
 export const useRootSize = () => useContext(RootSizeContext);
 
+const MIN_REGULAR_WIDTH = 360;
+
+export const useIsNarrow = () => useRootSize().width < MIN_REGULAR_WIDTH;
+
 /** Returns the distances that keep content centered, and clear of the system and app bars. */
 export function useLayout() {
   const { width } = useRootSize();

@@ -24,6 +24,11 @@ function Backdrop({ style, ...props }) {
   );
 }
 
+/** The library's handle is a screen-reader slider without actions. */
+function Handle() {
+  return <View style={useStyles().handle} />;
+}
+
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
 export function Sheet({ ref, onClosed, children }) {
   const styles = useStyles();
@@ -41,7 +46,7 @@ export function Sheet({ ref, onClosed, children }) {
       animationConfigs={motion.sheetSpring}
       backdropComponent={Backdrop}
       backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      handleComponent={Handle}
       onClose={onClosed}
     >
       <BottomSheetScrollView
@@ -64,5 +69,12 @@ const useStyles = createStylesHook(colors => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  handle: { width: 36, backgroundColor: colors.inactiveControl },
+  handle: {
+    width: 36,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radii.capsule,
+    backgroundColor: colors.inactiveControl,
+  },
 }));

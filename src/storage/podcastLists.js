@@ -14,6 +14,7 @@ export function selectPodcastSummaries(db) {
   return db
     .select({
       id: podcasts.id,
+      feedUrl: podcasts.feedUrl,
       title: podcasts.title,
       author: podcasts.author,
       artworkUrl: podcasts.artworkUrl,
@@ -29,4 +30,16 @@ export function listSubscribedPodcasts(db, sortName = 'title') {
   return selectPodcastSummaries(db)
     .where(eq(podcasts.subscribed, true))
     .orderBy(...SORT_ORDERS[sortName], sql`${podcasts.title} collate nocase`);
+}
+
+/** Counts one podcast's episodes, or those of every subscription when `podcastId` is undefined. */
+export async function countEpisodes(db, podcastId) {
+  const { episodeCount } = await db
+    .select({ episodeCount: sql`coalesce(sum(${podcasts.episodeCount}), 0)` })
+    .from(podcasts)
+    .where(
+      podcastId ? eq(podcasts.id, podcastId) : eq(podcasts.subscribed, true),
+    )
+    .get();
+  return episodeCount;
 }

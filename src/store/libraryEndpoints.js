@@ -7,7 +7,7 @@ import {
 } from '../storage/episodeLists';
 import { getEpisodeDetails } from '../storage/episodeSummaries';
 import { listSubscribedPodcasts } from '../storage/podcastLists';
-import { getPodcast } from '../storage/podcasts';
+import { findPodcast, getPodcast } from '../storage/podcasts';
 import { searchLibrary } from '../storage/titleSearch';
 import { defineQuery } from './defineQuery';
 import { storageApi } from './storageApi';
@@ -39,6 +39,7 @@ export const libraryApi = storageApi.injectEndpoints({
       'Podcasts',
     ]),
     podcast: defineQuery(builder, getPodcast, ['Podcasts']),
+    podcastByFeedUrl: defineQuery(builder, findPodcast, ['Podcasts']),
     episode: defineQuery(builder, getEpisodeDetails, ['Episodes']),
     newEpisodeCount: defineQuery(builder, countNewEpisodes, ['Episodes']),
     latestInProgress: defineQuery(builder, getLatestInProgress, ['Episodes']),
@@ -54,6 +55,7 @@ export const libraryApi = storageApi.injectEndpoints({
 export const {
   useSubscribedPodcastsQuery,
   usePodcastQuery,
+  usePodcastByFeedUrlQuery,
   useEpisodeQuery,
   useNewEpisodeCountQuery,
   useLatestInProgressQuery,

@@ -5,6 +5,8 @@ const LIGHT_COLORS = {
   knob: '#ffffff',
   barBorder: 'rgba(255, 255, 255, 0.7)',
   scrim: 'rgba(20, 14, 10, 0.55)',
+  // Any more, and black or white artwork would make the text over it unreadable.
+  backdropOpacity: 0.2,
 };
 
 /** Appends an alpha channel to a six-digit hex color. */
@@ -45,6 +47,7 @@ export const palettes = {
     knob: '#ffffff',
     barBorder: 'rgba(255, 255, 255, 0.14)',
     scrim: 'rgba(0, 0, 0, 0.62)',
+    backdropOpacity: 0.34,
   }),
   rose: createPalette({
     ...LIGHT_COLORS,

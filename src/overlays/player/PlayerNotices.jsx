@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { PLAYBACK_MESSAGES } from '../../playback/playbackErrors';
 import { shadows, spacing } from '../../theme/tokens';
 import { formatClockTime } from '../../utils/format';
-import { usePlaybackCommand } from './usePlaybackCommand';
 
 /** These float over the artwork, so that no control moves when one appears. */
 export function PlayerNotices() {

@@ -6,17 +6,13 @@ import { useSelector } from 'react-redux';
 import { ArtworkBackdrop } from '../../components/ArtworkBackdrop';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { useEpisodeQuery } from '../../store/libraryEndpoints';
-import { createStylesHook, useColors } from '../../theme/ThemeContext';
+import { createStylesHook } from '../../theme/ThemeContext';
 import { shadows } from '../../theme/tokens';
 import { PlayerContent } from './PlayerContent';
 import { useSlideTransition } from './useSlideTransition';
 
-// Any stronger, and white or black artwork would take text below a contrast of 4.5.
-const BACKDROP_INTENSITY = { dark: 0.38, light: 0.28 };
-
 function PlayerPanel({ isOpen, onClose, onClosed }) {
   const styles = useStyles();
-  const { isDark } = useColors();
   const episodeId = useSelector(state => state.playback.episodeId);
   // The query keeps its last result, so the episode stays visible while the panel leaves.
   const episodeQuery = useEpisodeQuery(episodeId ?? skipToken);
@@ -40,12 +36,7 @@ function PlayerPanel({ isOpen, onClose, onClosed }) {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.panel, slideStyle]}
     >
-      {episodeQuery.data && (
-        <ArtworkBackdrop
-          source={episodeQuery.data}
-          intensity={BACKDROP_INTENSITY[isDark ? 'dark' : 'light']}
-        />
-      )}
+      {episodeQuery.data && <ArtworkBackdrop source={episodeQuery.data} />}
       <PlayerContent
         episodeQuery={episodeQuery}
         createDragGesture={createDragGesture}

@@ -4,9 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { Text } from '../../components/Text';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { sizes, spacing } from '../../theme/tokens';
 import { formatClockTime } from '../../utils/format';
-import { usePlaybackCommand } from './usePlaybackCommand';
 import { useScrubGesture } from './useScrubGesture';
 import { WaveTrack } from './WaveTrack';
 

@@ -5,12 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { RowPressable } from '../../components/RowPressable';
 import { Text } from '../../components/Text';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { useTranscriptQuery } from '../../store/playerEndpoints';
 import { createStylesHook } from '../../theme/ThemeContext';
-import { fonts, radii, sizes, spacing, withOpacity } from '../../theme/tokens';
+import { fonts, radii, sizes, spacing } from '../../theme/tokens';
 import { TimedTextStatus } from './TimedTextStatus';
 import { useCurrentIndex } from './useCurrentIndex';
-import { usePlaybackCommand } from './usePlaybackCommand';
 
 const CURRENT_CUE_VIEW_POSITION = 0.3;
 
@@ -136,7 +136,7 @@ const useStyles = createStylesHook(colors => ({
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: withOpacity(colors.surface, 0.9),
+    backgroundColor: colors.bar,
   },
   status: { flex: 1, paddingHorizontal: spacing.lg },
   cues: { padding: spacing.xs },

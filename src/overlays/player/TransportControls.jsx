@@ -7,11 +7,11 @@ import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { isPlayingStatus } from '../../playback/createPlaybackState';
 import { createStylesHook, useColors } from '../../theme/ThemeContext';
 import { fonts, radii, spacing, withOpacity } from '../../theme/tokens';
 import { useIsWaitingForAudio } from './useIsWaitingForAudio';
-import { usePlaybackCommand } from './usePlaybackCommand';
 
 function SkipButton({ icon: Glyph, label, intervalSec, onPress }) {
   const styles = useStyles();

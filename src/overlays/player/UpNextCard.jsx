@@ -8,11 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { RowPressable } from '../../components/RowPressable';
 import { Text } from '../../components/Text';
 import { useOverlays } from '../../hooks/useOverlays';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { PLAYBACK_MESSAGES } from '../../playback/playbackErrors';
 import { useFirstQueuedQuery } from '../../store/playerEndpoints';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { radii, spacing } from '../../theme/tokens';
-import { usePlaybackCommand } from './usePlaybackCommand';
 
 const ARTWORK_SIZE = 36;
 

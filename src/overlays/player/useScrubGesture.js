@@ -2,8 +2,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { usePlaybackCommand } from '../../hooks/usePlaybackCommand';
 import { motion } from '../../theme/tokens';
-import { usePlaybackCommand } from './usePlaybackCommand';
 
 const DRAG_ACTIVATION_DISTANCE = 4;
 const DRAGGED_THUMB_SCALE = 1.5;

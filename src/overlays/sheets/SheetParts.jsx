@@ -45,12 +45,12 @@ export function SheetRow({ icon, label, value, color, isSelected, onPress }) {
       >
         {label}
       </Text>
+      {isSelected && <Icon icon={Check} size={20} color="accent" />}
       {value && (
         <Text variant="time" color="textSecondary">
           {value}
         </Text>
       )}
-      {isSelected && <Icon icon={Check} size={20} color="accent" />}
     </RowPressable>
   );
 }

@@ -22,6 +22,9 @@ import { useTogglePlay } from '../../hooks/useTogglePlay';
 import { useEpisodeQuery } from '../../store/libraryEndpoints';
 import { shadows, spacing } from '../../theme/tokens';
 import { formatDate } from '../../utils/format';
+import { ChapterList } from './ChapterList';
+
+const LONG_TITLE_LENGTH = 60;
 
 function PodcastLink({ episode }) {
   const navigation = useNavigation();
@@ -34,9 +37,7 @@ function PodcastLink({ episode }) {
     >
       <Artwork source={episode} size={84} style={styles.artwork} />
       <View style={styles.fill}>
-        <Text variant="overline" color="textSecondary">
-          {formatDate(episode.publishedAt)}
-        </Text>
+        <Text variant="overline">{formatDate(episode.publishedAt)}</Text>
         <Text variant="cardTitle" numberOfLines={2}>
           {podcastTitle}
         </Text>
@@ -86,6 +87,7 @@ export function EpisodeScreen({ route }) {
   }
   return (
     <DetailScreen
+      title={episode.title}
       backdropSource={episode}
       actions={
         <IconButton
@@ -97,13 +99,20 @@ export function EpisodeScreen({ route }) {
     >
       <ScrollContent>
         <PodcastLink episode={episode} />
-        <Text role="heading" variant="headline" style={styles.title}>
+        <Text
+          role="heading"
+          variant={
+            episode.title.length > LONG_TITLE_LENGTH ? 'section' : 'headline'
+          }
+          style={styles.title}
+        >
           {episode.title}
         </Text>
         <Status episode={episode} />
         <Controls episode={episode} />
         <Divider style={styles.divider} />
         <NotesText episode={episode} />
+        <ChapterList episodeId={episode.id} />
       </ScrollContent>
     </DetailScreen>
   );

@@ -7,6 +7,7 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { RowPressable } from '../../components/RowPressable';
 import { Text } from '../../components/Text';
 import { useEpisodeProgress } from '../../hooks/useEpisodeProgress';
+import { useIsNarrow } from '../../hooks/useLayout';
 import { useLatestInProgressQuery } from '../../store/libraryEndpoints';
 import { spacing } from '../../theme/tokens';
 import { formatClockTime } from '../../utils/format';
@@ -15,7 +16,7 @@ function PositionLine({ episode }) {
   const { positionSec, durationSec, progress } = useEpisodeProgress(episode);
   return (
     <View style={styles.positionLine}>
-      <ProgressBar progress={progress} style={styles.progress} />
+      <ProgressBar progress={progress} />
       <Text variant="caption" numberOfLines={1} style={styles.time}>
         {formatClockTime(positionSec)}
         {durationSec > 0 && ` of ${formatClockTime(durationSec)}`}
@@ -26,6 +27,7 @@ function PositionLine({ episode }) {
 
 export function ContinueListeningCard() {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { data: episode } = useLatestInProgressQuery();
   if (!episode) {
     return null;
@@ -47,12 +49,12 @@ export function ContinueListeningCard() {
           navigation.navigate('Episode', { episodeId: episode.id })
         }
       >
-        <Artwork source={episode} size={64} />
+        {!isNarrow && <Artwork source={episode} size={64} />}
         <View style={styles.text}>
           <Text variant="overline" numberOfLines={1}>
             {overline}
           </Text>
-          <Text variant="cardTitle" numberOfLines={1}>
+          <Text variant="cardTitle" numberOfLines={2}>
             {episode.title}
           </Text>
           <PositionLine episode={episode} />
@@ -73,6 +75,5 @@ const styles = StyleSheet.create({
   },
   text: { flex: 1, gap: 2 },
   positionLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  progress: { flexShrink: 1 },
-  time: { fontVariant: ['tabular-nums'] },
+  time: { flexShrink: 1, fontVariant: ['tabular-nums'] },
 });

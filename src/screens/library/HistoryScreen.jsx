@@ -4,7 +4,7 @@ import { LibraryEpisodeList } from './LibraryEpisodeList';
 
 export function HistoryScreen() {
   return (
-    <DetailScreen>
+    <DetailScreen title="History">
       <LibraryEpisodeList
         listName="history"
         header={

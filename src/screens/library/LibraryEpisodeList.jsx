@@ -3,9 +3,9 @@ import History from 'lucide-react-native/icons/history';
 import Inbox from 'lucide-react-native/icons/inbox';
 import { ContentList } from '../../components/ContentList';
 import { Divider } from '../../components/Divider';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
 import { EpisodeRow } from '../../components/episodes/EpisodeRow';
-import { SkeletonRows } from '../../components/Skeleton';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { useEpisodePages } from '../../hooks/useEpisodePages';
 import { useLibraryEpisodesInfiniteQuery } from '../../store/libraryEndpoints';
 
@@ -33,23 +33,16 @@ export function LibraryEpisodeList({ listName, header, ...listProps }) {
   const query = useLibraryEpisodesInfiniteQuery({ listName });
   const pages = useEpisodePages(query);
 
-  function renderPlaceholder() {
-    if (query.error) {
-      return <ErrorState error={query.error} onRetry={query.refetch} />;
-    }
-    return query.data ? (
-      <EmptyState {...EMPTY_STATES[listName]} />
-    ) : (
-      <SkeletonRows />
-    );
-  }
-
   return (
     <ContentList
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={header}
-      ListEmptyComponent={renderPlaceholder()}
+      ListEmptyComponent={
+        <QueryPlaceholder query={query}>
+          <EmptyState {...EMPTY_STATES[listName]} />
+        </QueryPlaceholder>
+      }
       {...pages}
       {...listProps}
     />

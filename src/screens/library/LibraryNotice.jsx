@@ -21,6 +21,13 @@ export function LibraryNotice() {
         icon={WifiOff}
         title="You're offline"
         message="Downloaded episodes still play."
+        actionLabel="View"
+        onAction={() =>
+          navigation.navigate('DownloadsTab', {
+            screen: 'Downloads',
+            pop: true,
+          })
+        }
       />
     );
   }

@@ -2,23 +2,23 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { ErrorState } from '../../components/EmptyState';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollContent } from '../../components/ScrollContent';
 import {
   TAB_CONTENT_TOP_PADDING,
   TabScreen,
   TopBarButton,
 } from '../../components/TabScreen';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useSubscribedPodcastsQuery } from '../../store/libraryEndpoints';
 import { EmptyLibrary } from './EmptyLibrary';
 import { LibraryEpisodeList } from './LibraryEpisodeList';
 import { LibraryHeader } from './LibraryHeader';
 import { PodcastGrid, PodcastGridSkeleton } from './PodcastGrid';
-import { useLibraryRefresh } from './useLibraryRefresh';
 
 function LibraryLists({ podcasts }) {
   const [listName, setListName] = useState('podcasts');
-  const [isRefreshing, refresh] = useLibraryRefresh();
+  const [isRefreshing, refresh] = useRefresh();
   const listProps = {
     isRefreshing,
     onRefresh: refresh,
@@ -40,25 +40,10 @@ function LibraryLists({ podcasts }) {
 
 export function LibraryScreen({ navigation }) {
   const sortName = useSelector(state => state.settings.librarySort);
-  const {
-    data: podcasts,
-    error,
-    refetch,
-  } = useSubscribedPodcastsQuery(sortName);
-  const hasPodcasts = podcasts?.length > 0;
+  const query = useSubscribedPodcastsQuery(sortName);
+  const hasPodcasts = query.data?.length > 0;
   const openSearch = () =>
     navigation.navigate('SearchTab', { screen: 'Search', pop: true });
-
-  function renderPlaceholder() {
-    if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
-    }
-    return podcasts ? (
-      <EmptyLibrary onSearch={openSearch} />
-    ) : (
-      <PodcastGridSkeleton />
-    );
-  }
 
   return (
     <TabScreen
@@ -81,10 +66,12 @@ export function LibraryScreen({ navigation }) {
       }
     >
       {hasPodcasts ? (
-        <LibraryLists podcasts={podcasts} />
+        <LibraryLists podcasts={query.data} />
       ) : (
         <ScrollContent topPadding={TAB_CONTENT_TOP_PADDING}>
-          {renderPlaceholder()}
+          <QueryPlaceholder query={query} skeleton={<PodcastGridSkeleton />}>
+            <EmptyLibrary onSearch={openSearch} />
+          </QueryPlaceholder>
         </ScrollContent>
       )}
     </TabScreen>

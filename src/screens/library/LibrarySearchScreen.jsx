@@ -4,12 +4,12 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { ContentList } from '../../components/ContentList';
 import { DetailScreen } from '../../components/DetailScreen';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
 import { EpisodeRow } from '../../components/episodes/EpisodeRow';
 import { MediaRow } from '../../components/MediaRow';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { SearchField } from '../../components/SearchField';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useLayout } from '../../hooks/useLayout';
 import { useLibrarySearchQuery } from '../../store/libraryEndpoints';
@@ -48,9 +48,8 @@ export function LibrarySearchScreen() {
   const [text, setText] = useState('');
   const searchText = useDebouncedValue(text.trim(), DEBOUNCE_MS);
   const isBlank = searchText === '';
-  const { data, error, refetch } = useLibrarySearchQuery(searchText, {
-    skip: isBlank,
-  });
+  const query = useLibrarySearchQuery(searchText, { skip: isBlank });
+  const { data } = query;
   const rows = useMemo(
     () =>
       isBlank || !data
@@ -72,17 +71,14 @@ export function LibrarySearchScreen() {
         />
       );
     }
-    if (error) {
-      return <ErrorState error={error} onRetry={refetch} />;
-    }
-    return data ? (
-      <EmptyState
-        icon={SearchX}
-        title="No matches"
-        message={`Nothing in your library matches “${searchText}”.`}
-      />
-    ) : (
-      <SkeletonRows />
+    return (
+      <QueryPlaceholder query={query}>
+        <EmptyState
+          icon={SearchX}
+          title="No matches"
+          message={`Nothing in your library matches “${searchText}”.`}
+        />
+      </QueryPlaceholder>
     );
   }
 

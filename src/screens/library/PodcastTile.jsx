@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Artwork } from '../../components/Artwork';
 import { ScalePressable } from '../../components/ScalePressable';
 import { Text } from '../../components/Text';
+import { getPodcastTitle } from '../../library/podcastTitle';
 import { createStylesHook } from '../../theme/ThemeContext';
 import { BAR_MAX_FONT_SCALE, fonts, radii, spacing } from '../../theme/tokens';
 import { formatBadgeCount, joinDetails } from '../../utils/format';
@@ -27,7 +28,8 @@ function Badge({ text, style }) {
 export const PodcastTile = memo(function PodcastTileContent({ podcast, size }) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { id: podcastId, title, unplayedCount, refreshErrorCode } = podcast;
+  const { id: podcastId, unplayedCount, refreshErrorCode } = podcast;
+  const title = getPodcastTitle(podcast);
   const hasFailed = refreshErrorCode !== null && refreshErrorCode !== 'offline';
   return (
     <ScalePressable
@@ -43,7 +45,7 @@ export const PodcastTile = memo(function PodcastTileContent({ podcast, size }) {
       <Text variant="label" numberOfLines={1}>
         {title}
       </Text>
-      {unplayedCount > 0 && (
+      {unplayedCount > 0 && !hasFailed && (
         <Badge
           text={formatBadgeCount(unplayedCount)}
           style={styles.countBadge}
@@ -59,6 +61,7 @@ const useStyles = createStylesHook(colors => ({
   badge: {
     position: 'absolute',
     top: -6,
+    right: -6,
     minWidth: 25,
     paddingHorizontal: 5,
     paddingVertical: 2.5,
@@ -66,7 +69,7 @@ const useStyles = createStylesHook(colors => ({
     borderWidth: 2,
     borderColor: colors.background,
   },
-  countBadge: { right: -6, backgroundColor: colors.accent },
-  failureBadge: { left: -6, backgroundColor: colors.danger },
+  countBadge: { backgroundColor: colors.accent },
+  failureBadge: { backgroundColor: colors.danger },
   badgeText: { fontFamily: fonts.semibold, textAlign: 'center' },
 }));

@@ -7,6 +7,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useOverlays } from '../../hooks/useOverlays';
 import { usePendingAction } from '../../hooks/usePendingAction';
 import { useServices } from '../../hooks/useServices';
@@ -39,6 +40,8 @@ function AddressForm({ podcast }) {
     () => feeds.replaceFeedUrl(podcast.id, feedUrl),
     'Feed URL changed',
   );
+  const isChanged = feedUrl.trim() !== podcast.feedUrl;
+  useDiscardConfirmation(isChanged && !isSaving);
   return (
     <View style={styles.form}>
       <TextField
@@ -52,7 +55,7 @@ function AddressForm({ podcast }) {
       <Button
         label="Change feed URL"
         isLoading={isSaving}
-        disabled={feedUrl.trim() === podcast.feedUrl}
+        disabled={!isChanged}
         onPress={submit}
       />
     </View>
@@ -67,6 +70,7 @@ function CredentialsForm({ podcast }) {
     () => feeds.setCredentials(podcast.id, { username, password }),
     'Password saved',
   );
+  useDiscardConfirmation((username !== '' || password !== '') && !isSaving);
   return (
     <View style={styles.form}>
       <View>
@@ -110,7 +114,7 @@ export function FeedAddressScreen({ route }) {
     return <PendingScreen query={query} missingTitle="This podcast is gone" />;
   }
   return (
-    <DetailScreen>
+    <DetailScreen title="Feed address">
       <ScrollContent overline={podcast.title} title="Feed address">
         <AddressForm podcast={podcast} />
         <CredentialsForm podcast={podcast} />

@@ -6,40 +6,38 @@ import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMarkAllPlayed } from '../../hooks/useMarkAllPlayed';
 import { useServices } from '../../hooks/useServices';
-import { getPodcastShareUrl } from '../../library/shareUrls';
+import { useShare } from '../../hooks/useShare';
+import { getPodcastTitle } from '../../library/podcastTitle';
 import { SheetRow, SheetTitle } from '../../overlays/sheets/SheetParts';
 
-export function PodcastActionsSheet({ podcast }) {
-  const { feeds, platform } = useServices();
+export function PodcastActionsSheet({ podcast, onRefresh }) {
+  const { platform } = useServices();
   const navigation = useNavigation();
   const markAllPlayed = useMarkAllPlayed();
-  const { id: podcastId, title, websiteUrl } = podcast;
-  const shareUrl = getPodcastShareUrl(podcast);
+  const { id: podcastId, websiteUrl } = podcast;
+  const { sharePodcast } = useShare();
   return (
     <>
-      <SheetTitle title={title} description={podcast.author || undefined} />
+      <SheetTitle
+        title={getPodcastTitle(podcast)}
+        description={podcast.author || undefined}
+      />
       <SheetRow
         icon={SlidersHorizontal}
         label="Podcast settings"
         onPress={() => navigation.navigate('PodcastSettings', { podcastId })}
       />
-      <SheetRow
-        icon={RefreshCw}
-        label="Refresh"
-        onPress={() => feeds.refreshPodcast(podcastId)}
-      />
+      <SheetRow icon={RefreshCw} label="Refresh" onPress={onRefresh} />
       <SheetRow
         icon={CheckCheck}
         label="Mark all as played"
         onPress={() => markAllPlayed(podcastId)}
       />
-      {shareUrl && (
-        <SheetRow
-          icon={Share}
-          label="Share"
-          onPress={() => platform.share.shareLink({ title, url: shareUrl })}
-        />
-      )}
+      <SheetRow
+        icon={Share}
+        label="Share"
+        onPress={() => sharePodcast(podcast)}
+      />
       {websiteUrl && (
         <SheetRow
           icon={Globe}

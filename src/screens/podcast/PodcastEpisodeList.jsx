@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
@@ -60,19 +60,25 @@ function Placeholder({ podcast, query, isSearching }) {
   return isSearching ? (
     <EmptyState
       title="No matches"
+      titleVariant="cardTitle"
       message="No episode title has those words."
     />
   ) : (
     <EmptyState
       title="All caught up"
+      titleVariant="cardTitle"
       message="You have played every episode."
     />
   );
 }
 
 /** `searchText` is null unless the search field is open. */
-export function PodcastEpisodeList({ podcast, searchText }) {
-  const { feeds } = useServices();
+export function PodcastEpisodeList({
+  podcast,
+  searchText,
+  isRefreshing,
+  onRefresh,
+}) {
   const [isUnplayedOnly, setIsUnplayedOnly] = useState(false);
   const query = usePodcastEpisodesInfiniteQuery({
     podcastId: podcast.id,
@@ -81,21 +87,23 @@ export function PodcastEpisodeList({ podcast, searchText }) {
     searchText: useDebouncedValue(searchText?.trim() ?? '', SEARCH_DEBOUNCE_MS),
   });
   const pages = useEpisodePages(query);
-  const [isRefreshing, refresh] = usePendingAction(() =>
-    feeds.refreshPodcast(podcast.id),
-  );
+  const listRef = useRef(null);
+  useEffect(() => {
+    listRef.current.scrollToTop({ animated: false });
+  }, [searchText]);
   const olderButton = podcast.nextPageUrl ? (
     <OlderEpisodesButton podcastId={podcast.id} />
   ) : null;
 
   return (
     <ContentList
+      ref={listRef}
       renderItem={renderItem}
       ItemSeparatorComponent={Divider}
       ListHeaderComponent={
         <>
           {searchText === null && <PodcastHeader podcast={podcast} />}
-          <RefreshErrorNotice podcast={podcast} onRetry={refresh} />
+          <RefreshErrorNotice podcast={podcast} onRetry={onRefresh} />
           <EpisodeListHeading
             podcast={podcast}
             isUnplayedOnly={isUnplayedOnly}
@@ -115,7 +123,7 @@ export function PodcastEpisodeList({ podcast, searchText }) {
         podcast.isOldestFirst || query.hasNextPage ? null : olderButton
       }
       isRefreshing={isRefreshing}
-      onRefresh={refresh}
+      onRefresh={onRefresh}
       {...pages}
     />
   );

@@ -8,12 +8,15 @@ import { RowPressable } from '../../components/RowPressable';
 import { Text } from '../../components/Text';
 import { ToggleIndicator } from '../../components/ToggleIndicator';
 import { useLayout } from '../../hooks/useLayout';
+import { getPodcastTitle } from '../../library/podcastTitle';
 import { shadows, sizes, spacing } from '../../theme/tokens';
 import { formatCount, joinDetails } from '../../utils/format';
 import { useToggleSubscription } from './useToggleSubscription';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
 const LONG_TITLE_LENGTH = 32;
+/** The title shares its row with the artwork, where larger words would break. */
+const TITLE_MAX_FONT_SCALE = 1.4;
 const COLLAPSED_DESCRIPTION_LENGTH = 88;
 
 function Description({ text }) {
@@ -62,7 +65,8 @@ function AutoDownloadToggle({ podcast }) {
 export function PodcastHeader({ podcast }) {
   const { contentWidth } = useLayout();
   const toggleSubscription = useToggleSubscription(podcast);
-  const { title, author, description, subscribed, episodeCount } = podcast;
+  const { author, description, subscribed, episodeCount } = podcast;
+  const title = getPodcastTitle(podcast);
   return (
     <View style={styles.header}>
       <View style={styles.identity}>
@@ -72,7 +76,7 @@ export function PodcastHeader({ podcast }) {
           style={styles.artwork}
         />
         <View style={styles.titles}>
-          <Text variant="overline" color="textSecondary" numberOfLines={2}>
+          <Text variant="overline" numberOfLines={2}>
             {joinDetails(
               podcast.category,
               episodeCount > 0 && formatCount(episodeCount, 'episode'),
@@ -84,6 +88,7 @@ export function PodcastHeader({ podcast }) {
               title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'headline'
             }
             numberOfLines={4}
+            maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
           >
             {title}
           </Text>
@@ -108,7 +113,7 @@ export function PodcastHeader({ podcast }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: spacing.sm, paddingBottom: spacing.sm },
+  header: { gap: spacing.sm, paddingBottom: spacing.md },
   identity: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
   artwork: { boxShadow: shadows.raised },
   titles: { flex: 1, gap: spacing.xxs },

@@ -9,6 +9,7 @@ import { PendingScreen } from '../../components/PendingScreen';
 import { SearchField } from '../../components/SearchField';
 import { useLayout } from '../../hooks/useLayout';
 import { useOverlays } from '../../hooks/useOverlays';
+import { useRefresh } from '../../hooks/useRefresh';
 import { useServices } from '../../hooks/useServices';
 import { usePodcastQuery } from '../../store/libraryEndpoints';
 import { spacing } from '../../theme/tokens';
@@ -20,9 +21,11 @@ function PodcastContent({ podcast }) {
   const { gutter } = useLayout();
   const [searchText, setSearchText] = useState(null);
   const isSearching = searchText !== null;
+  const [isRefreshing, refresh] = useRefresh(podcast.id);
 
   return (
     <DetailScreen
+      title={podcast.title}
       backdropSource={podcast}
       actions={
         <>
@@ -34,7 +37,11 @@ function PodcastContent({ podcast }) {
           <IconButton
             icon={Ellipsis}
             label="Podcast actions"
-            onPress={() => openSheet(<PodcastActionsSheet podcast={podcast} />)}
+            onPress={() =>
+              openSheet(
+                <PodcastActionsSheet podcast={podcast} onRefresh={refresh} />,
+              )
+            }
           />
         </>
       }
@@ -48,7 +55,12 @@ function PodcastContent({ podcast }) {
           style={[styles.searchField, { marginHorizontal: gutter }]}
         />
       )}
-      <PodcastEpisodeList podcast={podcast} searchText={searchText} />
+      <PodcastEpisodeList
+        podcast={podcast}
+        searchText={searchText}
+        isRefreshing={isRefreshing}
+        onRefresh={refresh}
+      />
     </DetailScreen>
   );
 }

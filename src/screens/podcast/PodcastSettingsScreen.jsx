@@ -1,12 +1,12 @@
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { DetailScreen } from '../../components/DetailScreen';
+import { OptionRow } from '../../components/OptionRow';
 import { PendingScreen } from '../../components/PendingScreen';
 import { ScrollContent } from '../../components/ScrollContent';
 import { LinkRow, SettingGroup, ToggleRow } from '../../components/SettingRows';
 import { StepperRow } from '../../components/StepperRow';
 import { useOverlays } from '../../hooks/useOverlays';
-import { OptionSheet } from '../../overlays/sheets/SheetParts';
 import { SpeedSheet } from '../../overlays/sheets/SpeedSheet';
 import { usePodcastQuery } from '../../store/libraryEndpoints';
 import { formatDate, formatSeconds, formatSpeed } from '../../utils/format';
@@ -14,10 +14,12 @@ import { useUpdatePreferences } from './useUpdatePreferences';
 
 const TRIM_RANGE = { min: 0, max: 600, step: 5 };
 const TRIM_PRESETS = [0, 15, 30, 60, 120];
-const DOWNLOAD_LIMITS = [null, 1, 2, 3, 5, 10];
+const DOWNLOAD_LIMIT_OPTIONS = [
+  { value: null, label: 'All' },
+  ...[1, 2, 3, 5, 10].map(value => ({ value, label: `Latest ${value}` })),
+];
 
 const formatTrim = seconds => (seconds === 0 ? 'Off' : formatSeconds(seconds));
-const formatLimit = limit => (limit === null ? 'All' : `Latest ${limit}`);
 
 function TrimRow(props) {
   return (
@@ -79,21 +81,7 @@ function PlaybackGroup({ podcast }) {
 }
 
 function NewEpisodesGroup({ podcast }) {
-  const { openSheet } = useOverlays();
   const updatePreferences = useUpdatePreferences(podcast.id);
-  const openLimit = () =>
-    openSheet(
-      <OptionSheet
-        title="Automatic downloads to keep"
-        description="Episodes that you downloaded, queued or started always stay."
-        options={DOWNLOAD_LIMITS.map(value => ({
-          value,
-          label: formatLimit(value),
-        }))}
-        value={podcast.downloadLimit}
-        onChange={downloadLimit => updatePreferences({ downloadLimit })}
-      />,
-    );
   return (
     <SettingGroup title="New episodes">
       <ToggleRow
@@ -106,10 +94,13 @@ function NewEpisodesGroup({ podcast }) {
         isOn={podcast.autoDownload}
         onChange={autoDownload => updatePreferences({ autoDownload })}
       />
-      <LinkRow
+      <OptionRow
         label="Downloads to keep"
-        value={formatLimit(podcast.downloadLimit)}
-        onPress={openLimit}
+        title="Automatic downloads to keep"
+        description="Episodes that you downloaded, queued or started always stay."
+        options={DOWNLOAD_LIMIT_OPTIONS}
+        value={podcast.downloadLimit}
+        onChange={downloadLimit => updatePreferences({ downloadLimit })}
       />
     </SettingGroup>
   );
@@ -124,7 +115,7 @@ export function PodcastSettingsScreen({ navigation, route }) {
   }
   const { lastRefreshedAt } = podcast;
   return (
-    <DetailScreen>
+    <DetailScreen title="Podcast settings">
       <ScrollContent overline={podcast.title} title="Podcast settings">
         <PlaybackGroup podcast={podcast} />
         {podcast.subscribed && <NewEpisodesGroup podcast={podcast} />}

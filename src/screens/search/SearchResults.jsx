@@ -1,4 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Mic from 'lucide-react-native/icons/mic';
 import Rss from 'lucide-react-native/icons/rss';
@@ -8,12 +7,10 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { Button } from '../../components/Button';
 import { ContentList } from '../../components/ContentList';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
-import { MediaRow } from '../../components/MediaRow';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SkeletonRows } from '../../components/Skeleton';
 import { spacing } from '../../theme/tokens';
-import { joinDetails } from '../../utils/format';
+import { SearchResultRow } from './SearchResultRow';
 import { useDirectorySearch } from './useDirectorySearch';
 
 const getResultKey = result => result.feedUrl;
@@ -94,17 +91,7 @@ export function SearchResults({ searchText, onOpenFeed }) {
       keyExtractor={getResultKey}
       topPadding={spacing.xs}
       renderItem={({ item }) => (
-        <MediaRow
-          artworkSource={item}
-          title={item.title}
-          titleLineCount={2}
-          details={item.author}
-          label={joinDetails(item.title, item.author)}
-          trailing={
-            <Icon icon={ChevronRight} size={18} color="textSecondary" />
-          }
-          onPress={() => onOpenFeed(item)}
-        />
+        <SearchResultRow result={item} onPress={() => onOpenFeed(item)} />
       )}
     />
   );

@@ -31,10 +31,12 @@ export function useDirectorySearch(searchText) {
   if (!isQuery(searchText)) {
     return { status: 'blank', results: [] };
   }
+  const isCurrent = queryText === searchText;
   if (isError) {
-    return { status: 'error', results: [], retry: refetch };
+    const status = isCurrent ? 'error' : 'loading';
+    return { status, results: [], retry: refetch };
   }
   // The previous results stay while the next ones load.
-  const isDone = queryText === searchText && currentData !== undefined;
+  const isDone = isCurrent && currentData !== undefined;
   return { status: isDone ? 'done' : 'loading', results: data ?? [] };
 }

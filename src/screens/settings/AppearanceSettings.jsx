@@ -1,7 +1,6 @@
-import { LinkRow, SettingGroup } from '../../components/SettingRows';
-import { useOverlays } from '../../hooks/useOverlays';
+import { OptionRow } from '../../components/OptionRow';
+import { SettingGroup } from '../../components/SettingRows';
 import { useSettings } from '../../hooks/useSettings';
-import { OptionSheet } from '../../overlays/sheets/SheetParts';
 
 const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
@@ -11,25 +10,14 @@ const THEME_OPTIONS = [
 ];
 
 export function AppearanceSettings() {
-  const { openSheet } = useOverlays();
   const [settings, updateSettings] = useSettings();
-  const openThemes = () =>
-    openSheet(
-      <OptionSheet
-        title="Theme"
+  return (
+    <SettingGroup title="Appearance">
+      <OptionRow
+        label="Theme"
         options={THEME_OPTIONS}
         value={settings.theme}
         onChange={theme => updateSettings({ theme })}
-      />,
-    );
-  return (
-    <SettingGroup title="Appearance">
-      <LinkRow
-        label="Theme"
-        value={
-          THEME_OPTIONS.find(({ value }) => value === settings.theme).label
-        }
-        onPress={openThemes}
       />
     </SettingGroup>
   );

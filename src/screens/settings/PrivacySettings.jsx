@@ -14,7 +14,7 @@ export function PrivacySettings() {
         onChange={removeTracking => updateSettings({ removeTracking })}
       />
       <LinkRow
-        label="What leaves this device"
+        label="What leaves your device"
         onPress={() => navigation.navigate('Privacy')}
       />
     </SettingGroup>

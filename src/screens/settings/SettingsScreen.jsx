@@ -31,7 +31,7 @@ function LibraryFileSettings() {
 
 export function SettingsScreen() {
   return (
-    <DetailScreen>
+    <DetailScreen title="Settings">
       <ScrollContent title="Settings">
         <AccountCard />
         <PlaybackSettings />

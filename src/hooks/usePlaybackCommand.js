@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { useRunAction } from '../../hooks/useRunAction';
-import { useServices } from '../../hooks/useServices';
+import { useRunAction } from './useRunAction';
+import { useServices } from './useServices';
 
 /** Returns a function that runs `command(playback)` and shows its failure as a toast. */
 export function usePlaybackCommand() {
