@@ -1,4 +1,5 @@
-<manifest xmlns:android="http://schemas.android.com/apk/res/android">
+<manifest xmlns:android="http://schemas.android.com/apk/res/android"
+    xmlns:tools="http://schemas.android.com/tools">
 
     <application>
         <meta-data
@@ -48,9 +49,11 @@
             </intent-filter>
         </activity>
 
+        <!-- Media3 is not on this module's compile classpath, so lint cannot resolve the superclass. -->
         <service
             android:name="com.doublesymmetry.trackplayer.service.MusicService"
-            android:exported="true">
+            android:exported="true"
+            tools:ignore="Instantiatable">
             <intent-filter>
                 <action android:name="android.media.action.MEDIA_PLAY_FROM_SEARCH" />
             </intent-filter>
