@@ -69,6 +69,18 @@ test('the native downloader gets the end of a redirect chain', async () => {
   expect(fromUrl).toBe(server.getUrl('/1.mp3'));
 });
 
+test.each([
+  [true, false],
+  [undefined, true],
+])(
+  'isWifiOnly %s sets allowsCellularAccess to %s',
+  async (isWifiOnly, expected) => {
+    await download({ isWifiOnly });
+    const [options] = native.modules.ReactNativeFs.downloadFile.mock.calls[0];
+    expect(options.allowsCellularAccess).toBe(expected);
+  },
+);
+
 test('credentials never reach another origin', async () => {
   const publisher = await startFixtureServer({
     '/a': redirectTo(server.getUrl('/1.mp3')),

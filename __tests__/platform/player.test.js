@@ -56,6 +56,14 @@ describe('loading', () => {
     expect(trackPlayer.getSnapshot().track).not.toHaveProperty('artwork');
   });
 
+  test('iOS replaces a track without emptying the native queue', async () => {
+    const { player, trackPlayer, modules } = setUpPlayer('ios');
+    await player.load(EPISODE);
+    await player.load({ ...EPISODE, title: 'The Amber Road' });
+    expect(trackPlayer.getSnapshot().track.title).toBe('The Amber Road');
+    expect(modules.TrackPlayer.setQueue).not.toHaveBeenCalled();
+  });
+
   test('cached artwork becomes a content URI on Android', async () => {
     const { player, trackPlayer, fileSystem } = setUpPlayer();
     const artworkUrl = `file://${fileSystem.appDirectory}/artwork/a1.png`;
@@ -146,6 +154,12 @@ describe('events', () => {
     const { player, trackPlayer, events } = await setUpPlayingPlayer();
     await player.pause();
     ['buffering', 'ready'].forEach(state => trackPlayer.setState(state));
+    expect(events).toEqual([{ type: 'state', state: 'paused' }]);
+  });
+
+  test('a system pause without a state event is reported as paused', async () => {
+    const { emit, events } = await setUpPlayingPlayer();
+    emit('playback-play-when-ready-changed', { playWhenReady: false });
     expect(events).toEqual([{ type: 'state', state: 'paused' }]);
   });
 

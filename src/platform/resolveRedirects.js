@@ -1,8 +1,11 @@
-import { parseHttpUrl } from '../utils/urls';
+import {
+  hasSameOrigin,
+  MAX_AUTHORIZED_REDIRECTS,
+  wereCredentialsDropped,
+} from './droppedCredentials';
 import { USER_AGENT } from './http';
 
 const TIMEOUT_MS = 15000;
-const MAX_AUTHORIZED_REDIRECTS = 5;
 
 const createRequestError = (code, message) =>
   Object.assign(new Error(message), { code });
@@ -44,9 +47,6 @@ function requestHeaders({ url, headers, signal }) {
     });
 }
 
-const hasSameOrigin = (firstUrl, secondUrl) =>
-  parseHttpUrl(firstUrl)?.origin === parseHttpUrl(secondUrl)?.origin;
-
 /**
  * Returns `{url, headers}` at the end of the redirect chain, with `headers`
  * kept only within the origin of `url`. The native downloader and player would
@@ -60,8 +60,7 @@ export async function resolveRedirects(
   if (!hasSameOrigin(url, finalUrl)) {
     return { url: finalUrl, headers: {} };
   }
-  // iOS drops credentials on every redirect, so the chain may continue from here.
-  if (status === 401 && finalUrl !== url && remainingCount > 0) {
+  if (wereCredentialsDropped({ url, finalUrl, status }) && remainingCount > 0) {
     const request = { url: finalUrl, headers, signal };
     return resolveRedirects(request, remainingCount - 1);
   }

@@ -37,6 +37,15 @@ export function createTrackPlayerMock({ os, emit }) {
     }
   }
 
+  function loadTrack(track) {
+    // Both native bridges omit undefined properties.
+    Object.assign(player, {
+      track: JSON.parse(JSON.stringify(track)),
+      position: 0,
+    });
+    setState('loading');
+  }
+
   const getProgress = () => ({
     position: player.position,
     duration: player.track?.duration ?? 0,
@@ -60,10 +69,8 @@ export function createTrackPlayerMock({ os, emit }) {
       isSetUp = true;
     }),
     updateOptions: defineCommand(options => (player.options = options)),
-    setQueue: defineCommand(([track]) => {
-      Object.assign(player, { track, position: 0 });
-      setState('loading');
-    }),
+    load: defineCommand(loadTrack),
+    setQueue: defineCommand(([track]) => loadTrack(track)),
     skip: defineCommand((index, position) => {
       player.position = position;
       setState('ready');

@@ -29,7 +29,13 @@ const normalizeError = error =>
     ? Object.assign(new Error(error.message), { code: 'ETIMEDOUT' })
     : error;
 
-const getNativeOptions = ({ url, headers, toFile, onProgress }) => ({
+const getNativeOptions = ({
+  url,
+  headers,
+  toFile,
+  isWifiOnly,
+  onProgress,
+}) => ({
   fromUrl: url,
   toFile,
   headers: {
@@ -39,6 +45,7 @@ const getNativeOptions = ({ url, headers, toFile, onProgress }) => ({
   },
   // iOS then continues the transfer while the app is suspended.
   background: true,
+  allowsCellularAccess: !isWifiOnly,
   cacheable: false,
   connectionTimeout: STALL_TIMEOUT_MS,
   readTimeout: STALL_TIMEOUT_MS,
@@ -86,7 +93,7 @@ function toDownloadResult({ statusCode, bytesWritten, headers }) {
   };
 }
 
-export async function download({ url, path, headers, signal, onProgress }) {
+export async function download({ url, path, headers, signal, ...options }) {
   const absolutePath = toAbsolutePath(path);
   // Android's thread can outlive an abort, so a retry must not share its file.
   const toFile = createTemporaryPath(absolutePath);
@@ -95,7 +102,7 @@ export async function download({ url, path, headers, signal, onProgress }) {
   const source = await resolveRedirects({ url, headers, signal });
   throwIfAborted(signal);
   try {
-    const request = { ...source, toFile, signal, onProgress };
+    const request = { ...options, ...source, toFile, signal };
     const result = await runNativeDownload(request);
     if (result.statusCode >= 200 && result.statusCode < 300) {
       await replaceFile(toFile, absolutePath);

@@ -7,6 +7,15 @@ import { createTrack } from './createTrack';
 import { listenToRemoteCommands } from './listenToRemoteCommands';
 import { getUpdateOptions, SETUP_OPTIONS } from './playerOptions';
 
+/**
+ * On iOS, `setQueue` empties the queue first, which deactivates the audio
+ * session mid-playback. On Android, `load` keeps the old track's metadata.
+ */
+const setTrack = track =>
+  Platform.OS === 'ios'
+    ? TrackPlayer.load(track)
+    : TrackPlayer.setQueue([track]);
+
 /** The native player holds one track. The queue lives in the database. */
 export function createPlayer() {
   const channel = createEventChannel();
@@ -34,7 +43,7 @@ export function createPlayer() {
   function load({ startSec = 0, rate = 1, ...episode }) {
     return tracker.replaceTrack(startSec, async () => {
       await TrackPlayer.pause();
-      await TrackPlayer.setQueue([await createTrack(episode)]);
+      await setTrack(await createTrack(episode));
       await TrackPlayer.skip(0, startSec);
       await TrackPlayer.setRate(rate);
     });

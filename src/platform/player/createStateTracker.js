@@ -79,6 +79,10 @@ export function createStateTracker(emit) {
   TrackPlayer.addEventListener(Event.PlaybackState, handleNativeState);
   TrackPlayer.addEventListener(Event.PlaybackPlayWhenReadyChanged, event => {
     playWhenReady = event.playWhenReady;
+    // When iOS itself pauses, for a call or lost headphones, the state may not follow.
+    if (!playWhenReady && (state === 'playing' || state === 'buffering')) {
+      setState('paused');
+    }
   });
   TrackPlayer.addEventListener(Event.PlaybackProgressUpdated, progress => {
     // iOS also reports progress after a seek while paused.
