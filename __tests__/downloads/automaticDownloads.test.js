@@ -122,6 +122,30 @@ describe('an automatic download', () => {
     expect((await readDownload(app, episode)).state).toBe('done');
   });
 
+  test('tells the downloader to use only Wi-Fi', async () => {
+    const { app } = await setUpNewEpisode();
+    const download = jest.spyOn(app.platform.files, 'download');
+
+    await runAutomaticDownloads(app);
+
+    expect(download.mock.calls[0][0].isWifiOnly).toBe(true);
+  });
+
+  test('once requested by the listener, restarts unrestricted when Wi-Fi is lost', async () => {
+    const { app, server, episode } = await setUpNewEpisode({
+      route: createHeldRoute().handle,
+    });
+    const download = jest.spyOn(app.platform.files, 'download');
+    await app.downloads.startAutomaticDownloads();
+    await waitUntil(() => server.requests.length === 1);
+    await app.downloads.enqueue(episode.id);
+
+    app.platform.network.setState(CELLULAR);
+    await waitUntil(() => server.requests.length === 2);
+
+    expect(download.mock.calls[1][0].isWifiOnly).toBe(false);
+  });
+
   describe('on mobile data', () => {
     let app, server, podcast, episode;
 

@@ -35,6 +35,9 @@ export function createDownloadConditions({
     }
   }
 
+  const isWifiOnly = ({ isAutomatic }) =>
+    isAutomatic && settings.get().wifiOnlyDownloads;
+
   const canContinue = ({ isAutomatic }) =>
     network.get().isConnected && !(isAutomatic && needsWifi());
 
@@ -52,6 +55,8 @@ export function createDownloadConditions({
     // Low storage stops no running download: deleting its partial file could
     // lift the shortage, and it would start and stop forever.
     canContinue,
+
+    isWifiOnly,
 
     canStart: download =>
       canContinue(download) && !(download.isAutomatic && isLowStorage),

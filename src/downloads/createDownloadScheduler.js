@@ -60,13 +60,14 @@ export function createDownloadScheduler(context, { mutex, tasks }) {
     }
   }
 
-  async function runAttempt(download, signal) {
+  async function runAttempt(download, { signal, isWifiOnly }) {
     const { episodeId } = download;
     try {
       await saveDownload(episodeId, { state: 'downloading', errorCode: null });
       const episode = await getEpisodeDetails(database, episodeId);
       const file = await fetchEpisodeFile(context, episode, {
         signal,
+        isWifiOnly,
         onProgress: bytes => progress.setProgress(episodeId, bytes),
       });
       await saveDownload(episodeId, {
@@ -86,11 +87,14 @@ export function createDownloadScheduler(context, { mutex, tasks }) {
 
   function startDownload(download) {
     const controller = new AbortController();
-    const attempt = runAttempt(download, controller.signal).finally(() => {
+    const { signal } = controller;
+    // iOS enforces this while the app is suspended and cannot abort.
+    const isWifiOnly = conditions.isWifiOnly(download);
+    const attempt = runAttempt(download, { signal, isWifiOnly }).finally(() => {
       running.delete(download.episodeId);
       progress.clearProgress(download.episodeId);
     });
-    running.set(download.episodeId, { controller, attempt });
+    running.set(download.episodeId, { controller, attempt, isWifiOnly });
     // An attempt rejects if its result can't be stored. It then waits for
     // another trigger, because an immediate pass would repeat it without end.
     tasks.add(attempt.then(schedule, handleUnsavedAttempt));
@@ -101,6 +105,11 @@ export function createDownloadScheduler(context, { mutex, tasks }) {
     throw error;
   }
 
+  /** An attempt keeps its Wi-Fi restriction, so one that the listener has lifted must restart. */
+  const shouldAbort = download =>
+    !conditions.canContinue(download) ||
+    (running.get(download.episodeId)?.isWifiOnly && !network.get().isWifi);
+
   async function runPass() {
     // Read before the rows: an attempt that ends meanwhile makes its row stale.
     const busyIds = new Set([...running.keys(), ...retryTimers.keys()]);
@@ -110,7 +119,7 @@ export function createDownloadScheduler(context, { mutex, tasks }) {
       return;
     }
     pending
-      .filter(download => !conditions.canContinue(download))
+      .filter(shouldAbort)
       .forEach(({ episodeId }) => running.get(episodeId)?.controller.abort());
     const allowed = pending.filter(
       download =>

@@ -13,7 +13,7 @@ const DIRECTORY = 'downloads';
 export async function fetchEpisodeFile(
   { platform, settings, feeds },
   episode,
-  { signal, onProgress },
+  { signal, isWifiOnly, onProgress },
 ) {
   const fetchUrl = async url =>
     fetchFile(platform.files, {
@@ -22,6 +22,7 @@ export async function fetchEpisodeFile(
       basePath: `${DIRECTORY}/${episode.episodeKey}`,
       getExtension: getAudioExtension,
       signal,
+      isWifiOnly,
       onProgress,
     });
   const [firstUrl, fallbackUrl] = getAudioUrls(
