@@ -1,7 +1,9 @@
+import { readEmailedCode } from '../dev/mailbox';
 import {
   createEmail,
   deleteAccount,
   expectSynced,
+  getField,
   PASSWORD,
   signOut,
   submitCredentials,
@@ -137,8 +139,8 @@ test('on a built-in system, a guest adds a podcast, changes settings and manages
     await expect(page.getByRole('switch', { name })).toBeChecked();
   });
 
-  await test.step('sign in, sign out and delete the account', async () => {
-    const email = createEmail();
+  const email = createEmail();
+  await test.step('sign in by password, and sign out', async () => {
     await page.request.post(`${server.url}/auth/signup`, {
       data: { email, password: PASSWORD },
     });
@@ -146,7 +148,17 @@ test('on a built-in system, a guest adds a podcast, changes settings and manages
     await submitCredentials(page, { email });
     await expectSynced(page);
     await signOut(page);
-    await submitCredentials(page, { email });
+  });
+
+  await test.step('sign in by typed code, and delete the account', async () => {
+    await getField(page, 'Email').fill(email);
+    await getButton(page, 'Email me a one-time link').click();
+    await expect(page.getByText('Check your email')).toBeVisible();
+    await getField(page, 'Code').fill(await readEmailedCode(server.url, email));
+    await getField(page, 'Code').press('Enter');
+    // An unconfirmed account also asks for its password.
+    await getField(page, 'Password').fill(PASSWORD);
+    await getButton(page, 'Keep this account').click();
     await deleteAccount(page);
     await expect(page.getByText('Account deleted')).toBeVisible();
   });

@@ -1,7 +1,6 @@
 import { eq } from 'drizzle-orm';
 import { updatePodcast } from '../../src/storage/podcasts';
 import { downloads, episodes } from '../../src/storage/schema';
-import { addCleanUp } from '../support/cleanUp';
 import { createCarApp } from './createCarApp';
 
 let app;
@@ -19,11 +18,6 @@ const getPath = listId => `car/${listId}.json`;
 function recordCheckedPaths({ platform }) {
   const spy = jest.spyOn(platform.files, 'exists');
   return () => spy.mock.calls.flat();
-}
-
-function silenceWarnings() {
-  const spy = jest.spyOn(console, 'warn').mockImplementation(() => {});
-  addCleanUp(() => spy.mockRestore());
 }
 
 test('queueing an episode announces only Queue', async () => {
@@ -136,7 +130,6 @@ test('more podcasts than one batch all get a file', async () => {
 });
 
 test('a list that a full disk blocked is written after the next change', async () => {
-  silenceWarnings();
   app.platform.files.failWrites();
   await app.library.setPlayed(art.episodes[0].id, true);
   await app.waitUntilIdle();

@@ -107,7 +107,8 @@ describe.each([
     app.headUnit.selectRow('subscriptions', 0);
     await expectTitles(podcastListId, ['Episode 1', 'Episode 2', 'Episode 3']);
     app.headUnit.selectRow(podcastListId, 2);
-    await waitUntilPlaying('Episode 3');
+    await waitUntil(() => getPlayer().state === 'playing');
+    expect(getPlayer().track.title).toBe('Episode 3');
   });
 
   test('unplugging at 10:00, reconnecting and pressing play resumes at 9:58', async () => {

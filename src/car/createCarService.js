@@ -19,7 +19,7 @@ function findRequestedEpisodeId(context, { command, mediaId, query }) {
 /** Writes the browse tree, plays what the car asks for, and shows it playback errors. */
 export function createCarService(context) {
   const { platform, events, playback, store } = context;
-  const { car, lifecycle } = platform;
+  const { car } = platform;
   const tree = createTreeUpdater(context);
   const requests = createBackgroundTasks(error =>
     car.showError(getUserMessage(error)),
@@ -53,9 +53,7 @@ export function createCarService(context) {
 
   return {
     start() {
-      tree.setForeground(lifecycle.isForeground());
       subscriptions.push(
-        lifecycle.subscribe(tree.setForeground),
         subscribeToEvents(events, {
           dataChanged: tree.requestUpdate,
           networkChanged: tree.requestUpdate,

@@ -3,7 +3,7 @@ import {
   listStaleLists,
   markAllListsStale,
 } from '../storage/carLists';
-import { createTimeSlicer } from '../utils/createTimeSlicer';
+import { isDiskFullError } from '../utils/errors';
 import { PODCAST_LIST_PREFIX } from './carItems';
 import {
   buildDownloads,
@@ -28,9 +28,8 @@ const LIST_BUILDERS = {
  * so work that a crash or a failed write interrupts continues later.
  */
 export function createTreeUpdater(context) {
-  const { database, platform } = context;
+  const { database, platform, slicer } = context;
   const listFiles = createListFiles(platform.files);
-  const slicer = createTimeSlicer();
   let isRequested = false;
   let isStopped = false;
   let updating = null;
@@ -89,8 +88,11 @@ export function createTreeUpdater(context) {
         hasMorePodcasts = await updateStaleLists(`${PODCAST_LIST_PREFIX}%`);
       }
     } catch (error) {
-      // The car keeps its previous lists, and the next change retries.
-      console.warn('Updating the car lists failed', error);
+      // The car keeps its previous lists, and the next change retries. The
+      // listener's own actions already report a full disk.
+      if (!isDiskFullError(error)) {
+        console.warn('Updating the car lists failed', error);
+      }
     }
     updating = null;
   }
@@ -102,15 +104,12 @@ export function createTreeUpdater(context) {
       updating ??= Promise.resolve().then(updateTree);
     },
 
-    setForeground: slicer.setEnabled,
-
     async waitUntilIdle() {
       await updating;
     },
 
     async stop() {
       isStopped = true;
-      slicer.setEnabled(false);
       await updating;
     },
   };
