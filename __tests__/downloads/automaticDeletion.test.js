@@ -1,4 +1,4 @@
-import { DELETION_DELAY_MS } from '../../src/downloads/createDownloadRemover';
+import { UNDO_EXPIRY_MS } from '../../src/library/undo';
 import { mergePositions } from '../../src/storage/positions';
 import { waitUntil } from '../support/waitUntil';
 import {
@@ -18,7 +18,7 @@ async function hasDownload() {
 
 async function expireUndo() {
   await app.downloads.waitUntilIdle();
-  jest.advanceTimersByTime(DELETION_DELAY_MS);
+  jest.advanceTimersByTime(UNDO_EXPIRY_MS);
 }
 
 async function playToEnd() {

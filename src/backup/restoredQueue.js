@@ -32,7 +32,11 @@ export async function listQueueEntries(tx) {
 }
 
 export async function addPendingEntries(tx, { queue, exportedAt }, restoredAt) {
-  const entries = await readEntries(tx);
+  // Repeated entries of an earlier restore would give the new ones a wrong index.
+  const episodeKeys = new Set(queue.map(item => item.episodeKey));
+  const entries = (await readEntries(tx)).filter(
+    entry => !episodeKeys.has(entry.item.episodeKey),
+  );
   for (const item of queue) {
     const podcast =
       (await findPodcastByFeedKey(tx, item.feedKey)) ??

@@ -1,4 +1,4 @@
-import { UNDO_TIMEOUT_MS } from '../library/undo';
+import { createUndoTimer } from '../library/undo';
 import {
   deleteDownload,
   getDownload,
@@ -7,14 +7,11 @@ import {
 } from '../storage/downloads';
 import { selectExpiredDownloadIds } from './retention';
 
-/** The margin covers the toast's animations, during which Undo still works. */
-export const DELETION_DELAY_MS = UNDO_TIMEOUT_MS + 1000;
-
 /** Deletes downloads, on request and automatically, but never the loaded file. */
 export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
   const { database, platform, playback, settings, timedText } = context;
   const retainedPathById = new Map();
-  let undoTimer = null;
+  const undoTimer = createUndoTimer(removeExpired);
 
   const isLoaded = episodeId => episodeId === playback.getLoadedEpisodeId();
 
@@ -62,7 +59,7 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
 
   async function removeExpiredDownloads() {
     await removeRetainedFiles();
-    if (undoTimer !== null) {
+    if (undoTimer.isRunning()) {
       return;
     }
     await recordUnplayed();
@@ -75,13 +72,14 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
       episodeId => !isLoaded(episodeId),
     );
     // Checked again, because an episode can be marked during the queries.
-    if (episodeIds.length > 0 && undoTimer === null) {
+    if (episodeIds.length > 0 && !undoTimer.isRunning()) {
       await removeDownloads(episodeIds);
     }
   }
 
-  const removeExpired = () =>
+  function removeExpired() {
     tasks.add(mutex.runExclusive(removeExpiredDownloads));
+  }
 
   return {
     remove: episodeIds => mutex.runExclusive(() => removeDownloads(episodeIds)),
@@ -91,14 +89,8 @@ export function createDownloadRemover(context, { mutex, tasks, scheduler }) {
     recordUnplayed,
 
     /** Suspends automatic removal for as long as a played mark can be undone. */
-    waitForUndo() {
-      clearTimeout(undoTimer);
-      undoTimer = setTimeout(() => {
-        undoTimer = null;
-        removeExpired();
-      }, DELETION_DELAY_MS);
-    },
+    waitForUndo: undoTimer.restart,
 
-    stop: () => clearTimeout(undoTimer),
+    stop: undoTimer.stop,
   };
 }

@@ -3,23 +3,34 @@ import {
   requeueInterruptedDownloads,
   updateDownload,
 } from '../storage/downloads';
+import { hashText } from '../utils/keys';
 import { getAudioUrls } from '../utils/trackingRedirects';
 import { fetchFile } from './fetchFile';
 import { getAudioExtension } from './fileTypes';
 
 const DIRECTORY = 'downloads';
 
+/** A guid that a feed reuses gives this episode the key that named another's file. */
+async function getBasePath(database, { id, episodeKey }) {
+  const basePath = `${DIRECTORY}/${episodeKey}`;
+  const files = await listDownloadedFiles(database);
+  return files.some(({ localPath }) => localPath.startsWith(basePath))
+    ? `${DIRECTORY}/${hashText(`${episodeKey}\n${id}`)}`
+    : basePath;
+}
+
 /** Downloads an episode's audio, from the tracking-free URL if that works. */
 export async function fetchEpisodeFile(
-  { platform, settings, feeds },
+  { database, platform, settings, feeds },
   episode,
   { signal, isWifiOnly, onProgress },
 ) {
+  const basePath = await getBasePath(database, episode);
   const fetchUrl = async url =>
     fetchFile(platform.files, {
       url,
       headers: await feeds.getAuthHeaders(episode, url),
-      basePath: `${DIRECTORY}/${episode.episodeKey}`,
+      basePath,
       getExtension: getAudioExtension,
       signal,
       isWifiOnly,

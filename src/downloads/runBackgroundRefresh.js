@@ -1,11 +1,13 @@
-/** Time kept back from the feeds, for queueing downloads and sending changes. */
-const WRAP_UP_MS = 5000;
+import { waitWithTimeout } from '../utils/waitWithTimeout';
+
+/** Time reserved after the feeds, for queueing downloads and sending changes. */
+const RESERVED_MS = 5000;
 
 async function refreshAndDownload({ sync, feeds, downloads }, deadlineAt) {
   await sync.pull();
   await feeds.refreshAll({
     onlyStale: true,
-    deadlineAt: deadlineAt - WRAP_UP_MS,
+    deadlineAt: deadlineAt - RESERVED_MS,
   });
   await downloads.startAutomaticDownloads();
   await sync.flush();
@@ -18,13 +20,8 @@ async function refreshAndDownload({ sync, feeds, downloads }, deadlineAt) {
  */
 export async function runBackgroundRefresh(services, { deadlineAt }) {
   await services.start();
-  let timer;
-  const deadline = new Promise(resolve => {
-    timer = setTimeout(resolve, deadlineAt - services.platform.getTime());
-  });
-  try {
-    await Promise.race([refreshAndDownload(services, deadlineAt), deadline]);
-  } finally {
-    clearTimeout(timer);
-  }
+  await waitWithTimeout(
+    refreshAndDownload(services, deadlineAt),
+    deadlineAt - services.platform.getTime(),
+  );
 }
