@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { updatePodcast } from '../../src/storage/podcasts';
 import { downloads, episodes } from '../../src/storage/schema';
+import { waitUntil } from '../support/waitUntil';
 import { createCarApp } from './createCarApp';
 
 let app;
@@ -158,4 +159,13 @@ test('start-up finishes while the first list is still being written', async () =
   });
   expect(startedApp.platform.car.notifiedListIds).toEqual([]);
   finishWrite();
+});
+
+test('stopping resolves while an update waits for a time slice', async () => {
+  const yieldIfDue = jest
+    .spyOn(app.slicer, 'yieldIfDue')
+    .mockReturnValue(new Promise(() => {}));
+  app.invalidateTags(['Episodes']);
+  await waitUntil(() => yieldIfDue.mock.calls.length > 0);
+  await expect(app.car.stop()).resolves.toBeUndefined();
 });

@@ -33,12 +33,23 @@ export function createTreeUpdater(context) {
   let isRequested = false;
   let isStopped = false;
   let updating = null;
+  let cancelYield;
+
+  /** The slicer stops after this service, and its timer may be suspended by then. */
+  async function yieldUnlessStopped() {
+    if (!isStopped) {
+      await new Promise(resolve => {
+        cancelYield = resolve;
+        slicer.yieldIfDue().then(resolve);
+      });
+    }
+  }
 
   async function updateList(listId) {
     const buildList = LIST_BUILDERS[listId] ?? buildPodcastList;
-    await slicer.yieldIfDue();
+    await yieldUnlessStopped();
     const list = await buildList(context, listId);
-    await slicer.yieldIfDue();
+    await yieldUnlessStopped();
     return listFiles.save(listId, list);
   }
 
@@ -110,6 +121,7 @@ export function createTreeUpdater(context) {
 
     async stop() {
       isStopped = true;
+      cancelYield?.();
       await updating;
     },
   };
