@@ -1,18 +1,8 @@
 import { getButton } from './support/account';
 import { expect, test } from './support/fixtures';
-import { getRow, openSettings } from './support/screens';
+import { getRow, importShows, openSettings } from './support/screens';
 
 const SLUGS = ['night-shift', 'deep-water', 'plain-maths', 'paper-boats'];
-
-function importShows(device, shows) {
-  const outlines = shows.map(
-    ({ title, feedUrl }) => `<outline text="${title}" xmlUrl="${feedUrl}"/>`,
-  );
-  return device.pickFile(getButton(device.page, 'Import OPML'), {
-    name: 'podcasts.opml',
-    content: `<opml version="2.0"><body>${outlines.join('')}</body></opml>`,
-  });
-}
 
 test('Acceptance check 9: five feeds with a duplicate add four, and all are exported', async ({
   device,

@@ -79,3 +79,12 @@ test('subscribing to a result with a dead feed names the cause', async ({
     'The publisher has removed this feed.',
   );
 });
+
+test('Add a podcast focuses the search field', async ({ page }) => {
+  await openTab(page, 'Search');
+  await openTab(page, 'Library');
+
+  await getButton(page, 'Add a podcast').click();
+
+  await expect(page.getByRole('searchbox')).toBeFocused();
+});

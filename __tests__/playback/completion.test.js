@@ -149,6 +149,19 @@ describe('the end of an episode', () => {
     expect(await app.listQueuedIds()).toEqual([app.second.id]);
   });
 
+  test('offline with no download in the queue stops and says why', async () => {
+    const app = await createPlaybackApp();
+    await app.addDownload(app.first);
+    await app.enqueue(app.second);
+    await app.setConnected(false);
+    await app.play(app.first);
+
+    await app.listenUntil(1800);
+
+    expect(app.getState().episodeId).toBeNull();
+    expect(app.notices).toEqual(['Not downloaded and no connection.']);
+  });
+
   test('two quick skips of 30 s with 10 s left complete once and advance', async () => {
     const app = await createPlayingApp(1790);
     await app.enqueue(app.second, app.third);

@@ -85,3 +85,11 @@ test('a queue of 500 shows its total and mounts under 50 rows', async () => {
   expect(screen.getByText('500 episodes · 250 h')).toBeOnTheScreen();
   expect(listShownTitles().length).toBeLessThan(50);
 });
+
+test('an offline queue says that only downloads play', async () => {
+  const { app } = await renderQueue(2);
+
+  await act(async () => app.platform.network.setState({ isConnected: false }));
+
+  expect(await screen.findByText("You're offline")).toBeOnTheScreen();
+});

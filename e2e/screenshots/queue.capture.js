@@ -23,6 +23,9 @@ test('the queue', async ({ device, page, publisher }) => {
   await fillLibrary(device);
   await page.getByRole('status').waitFor({ state: 'hidden' });
   await capture(device, 'filled', { variants: MAIN_SCREEN_VARIANTS });
+  await device.setSwitches({ isOffline: true });
+  await captureText(device, 'offline', "You're offline");
+  await device.setSwitches({ isOffline: false });
   await dragBy(getRow(page, 'Everything about onions'), { x: -100 });
   await capture(device, 'swiped');
 

@@ -106,11 +106,13 @@ export function createEpisodeStarter(context) {
       isDownloadRequired,
     });
 
-  const findPlayableNext = () => findNext(!network.get().isConnected);
+  /** Offline, a download comes first. Requesting any other episode then names the cause. */
+  const findPreferredNext = async () =>
+    (await findNext(!network.get().isConnected)) ?? findNext(false);
 
   /** Continues with the queue, or closes the player when nothing in it can play. */
   async function advance() {
-    const next = await findPlayableNext();
+    const next = await findPreferredNext();
     try {
       await (next ? request(next.id, { isFromQueue: true }) : session.close());
     } catch (error) {
@@ -136,7 +138,7 @@ export function createEpisodeStarter(context) {
     },
 
     async requestNext() {
-      const next = (await findPlayableNext()) ?? (await findNext(false));
+      const next = await findPreferredNext();
       if (!next) {
         throw createPlaybackError('queueEmpty');
       }

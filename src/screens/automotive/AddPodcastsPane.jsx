@@ -1,34 +1,28 @@
 import { useState } from 'react';
 import { Button } from '../../components/Button';
 import { SearchField } from '../../components/SearchField';
-import { createFeedError } from '../../feeds/feedErrors';
 import { useLayout } from '../../hooks/useLayout';
 import { useOverlays } from '../../hooks/useOverlays';
 import { usePendingAction } from '../../hooks/usePendingAction';
-import { useServices } from '../../hooks/useServices';
+import { useSubscribeToFeed } from '../../hooks/useSubscribeToFeed';
 import { SheetTitle } from '../../overlays/sheets/SheetParts';
 import { spacing } from '../../theme/tokens';
 import { SearchResults } from '../search/SearchResults';
 
 /** Subscribes only to a feed that loads, since the car shows no preview of it. */
-function SubscribeSheet({ result: { feedUrl, ...knownDetails } }) {
-  const { feeds, library } = useServices();
+function SubscribeSheet({ result }) {
+  const subscribeToFeed = useSubscribeToFeed();
   const { closeSheet, showToast } = useOverlays();
   const [isPending, subscribe] = usePendingAction(async () => {
-    const podcastId = await feeds.addFeed(feedUrl, knownDetails);
-    const { errorCode } = await feeds.refreshPodcast(podcastId);
-    if (errorCode) {
-      throw createFeedError(errorCode);
-    }
-    await library.subscribe(podcastId);
+    await subscribeToFeed(result);
     closeSheet();
     showToast({ message: 'Subscribed' });
   });
   return (
     <>
       <SheetTitle
-        title={knownDetails.title ?? 'Add this feed'}
-        description={knownDetails.author || feedUrl}
+        title={result.title ?? 'Add this feed'}
+        description={result.author || result.feedUrl}
       />
       <Button label="Subscribe" isLoading={isPending} onPress={subscribe} />
     </>

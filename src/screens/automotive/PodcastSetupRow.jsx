@@ -5,6 +5,7 @@ import { IconButton } from '../../components/IconButton';
 import { MediaRow } from '../../components/MediaRow';
 import { RowPressable } from '../../components/RowPressable';
 import { ToggleIndicator } from '../../components/ToggleIndicator';
+import { getPodcastTitle } from '../../library/podcastTitle';
 import { usePodcastQuery } from '../../store/libraryEndpoints';
 import { spacing } from '../../theme/tokens';
 import { useToggleSubscription } from '../podcast/useToggleSubscription';
@@ -46,13 +47,14 @@ function describePodcast({ autoDownload, refreshErrorCode }) {
 /** `summary` has no preferences, so each visible row reads its own podcast. */
 export function PodcastSetupRow({ summary }) {
   const navigation = useNavigation();
+  const title = getPodcastTitle(summary);
   const { currentData: podcast } = usePodcastQuery(summary.id);
   return (
     <MediaRow
       artworkSource={summary}
-      title={summary.title}
+      title={title}
       details={podcast && describePodcast(podcast)}
-      label={`Settings for ${summary.title}`}
+      label={`Settings for ${title}`}
       trailing={podcast && <PodcastControls podcast={podcast} />}
       onPress={() =>
         navigation.navigate('PodcastSettings', { podcastId: summary.id })

@@ -1,21 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { ContentList } from '../../components/ContentList';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useSubscribedPodcastsQuery } from '../../store/libraryEndpoints';
 import { spacing } from '../../theme/tokens';
 import { PodcastSetupRow } from './PodcastSetupRow';
 
-function Placeholder({ query, onOpenPane }) {
-  if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
-  }
-  if (!query.data) {
-    return <SkeletonRows />;
-  }
+function EmptyPodcasts({ onOpenPane }) {
   return (
     <EmptyState
       title="No podcasts yet"
@@ -49,7 +43,9 @@ export function PodcastsPane({ onOpenPane }) {
   if (!query.data?.length) {
     return (
       <ScrollContent topPadding={spacing.md}>
-        <Placeholder query={query} onOpenPane={onOpenPane} />
+        <QueryPlaceholder query={query}>
+          <EmptyPodcasts onOpenPane={onOpenPane} />
+        </QueryPlaceholder>
       </ScrollContent>
     );
   }

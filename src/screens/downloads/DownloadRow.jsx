@@ -106,6 +106,7 @@ export const DownloadRow = memo(function DownloadRowContent({ episode }) {
         <MediaRow
           artworkSource={episode}
           title={episode.title}
+          titleLineCount={2}
           details={<StatusLines status={status} />}
           label={joinDetails(
             episode.title,

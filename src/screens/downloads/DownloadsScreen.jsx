@@ -6,11 +6,11 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ContentList } from '../../components/ContentList';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
 import { Notice } from '../../components/Notice';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SectionLabel } from '../../components/SectionLabel';
-import { SkeletonRows } from '../../components/Skeleton';
 import { TAB_CONTENT_TOP_PADDING, TabScreen } from '../../components/TabScreen';
 import { LOW_STORAGE_BYTES } from '../../downloads/createDownloadConditions';
 import { useLayout } from '../../hooks/useLayout';
@@ -90,13 +90,7 @@ function DownloadList({ episodes }) {
   );
 }
 
-function Placeholder({ query }) {
-  if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
-  }
-  if (!query.data) {
-    return <SkeletonRows />;
-  }
+function EmptyDownloads() {
   return (
     <>
       <LowStorageNotice />
@@ -118,7 +112,9 @@ export function DownloadsScreen() {
         <DownloadList episodes={query.data} />
       ) : (
         <ScrollContent topPadding={TAB_CONTENT_TOP_PADDING}>
-          <Placeholder query={query} />
+          <QueryPlaceholder query={query}>
+            <EmptyDownloads />
+          </QueryPlaceholder>
         </ScrollContent>
       )}
     </TabScreen>

@@ -5,6 +5,7 @@ import { MediaRow } from '../../components/MediaRow';
 import { SkeletonRows } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { getFeedErrorMessage } from '../../feeds/feedErrors';
+import { getPodcastTitle } from '../../library/podcastTitle';
 import { usePodcastQuery } from '../../store/libraryEndpoints';
 import { joinDetails } from '../../utils/format';
 
@@ -19,7 +20,7 @@ export function FailedFeedRow({ podcastId }) {
     return null;
   }
   const openPodcast = () => navigation.navigate('Podcast', { podcastId });
-  const title = podcast.title || podcast.normalizedUrl;
+  const title = getPodcastTitle(podcast);
   const { refreshErrorCode } = podcast;
   const status = refreshErrorCode
     ? getFeedErrorMessage(refreshErrorCode)

@@ -47,7 +47,7 @@ export function ImportScreen() {
     failure => failure.errorCode !== 'offline',
   );
   return (
-    <DetailScreen>
+    <DetailScreen title="Import">
       <ContentList
         data={listedFailures}
         keyExtractor={getFailureKey}

@@ -2,14 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Rss from 'lucide-react-native/icons/rss';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card } from '../../components/Card';
-import { Icon } from '../../components/Icon';
+import { IconBadge } from '../../components/IconBadge';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { createStylesHook } from '../../theme/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
+import { spacing } from '../../theme/tokens';
 import { formatCount } from '../../utils/format';
 
 function describeFetching({ status, addedCount, fetchedCount, failures }) {
@@ -60,9 +59,7 @@ export function ImportSummary() {
   const { icon, title, text, progress } = describeImport(state);
   return (
     <Card style={styles.card}>
-      <View style={styles.badge}>
-        <Icon icon={icon} size={26} color="accent" />
-      </View>
+      <IconBadge icon={icon} size={56} style={styles.badge} />
       <Text role="alert" variant="section" style={styles.text}>
         {title}
       </Text>
@@ -94,15 +91,7 @@ export function ImportSummary() {
 
 const useStyles = createStylesHook(colors => ({
   card: { alignItems: 'center', gap: spacing.xxs, padding: spacing.lg },
-  badge: {
-    width: 56,
-    height: 56,
-    marginBottom: spacing.xs,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.capsule,
-    backgroundColor: colors.accentSurface,
-  },
+  badge: { marginBottom: spacing.xs },
   text: { textAlign: 'center' },
   progress: { marginVertical: spacing.xs },
   footnote: {

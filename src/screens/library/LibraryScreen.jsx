@@ -43,7 +43,11 @@ export function LibraryScreen({ navigation }) {
   const query = useSubscribedPodcastsQuery(sortName);
   const hasPodcasts = query.data?.length > 0;
   const openSearch = () =>
-    navigation.navigate('SearchTab', { screen: 'Search', pop: true });
+    navigation.navigate('SearchTab', {
+      screen: 'Search',
+      params: { shouldFocusField: true },
+      pop: true,
+    });
 
   return (
     <TabScreen

@@ -1,8 +1,10 @@
 import Play from 'lucide-react-native/icons/play';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useLayout } from '../../hooks/useLayout';
 import { useRunAction } from '../../hooks/useRunAction';
@@ -33,6 +35,8 @@ export function QueueHeader({ episodes }) {
   const runAction = useRunAction();
   const showUndoToast = useUndoToast();
   const isIdle = useSelector(state => state.playback.episodeId === null);
+  const isConnected = useSelector(state => state.network.isConnected);
+  const hasStreams = episodes.some(episode => episode.downloadState !== 'done');
 
   async function clearQueue() {
     showUndoToast('Queue cleared', await queue.clear());
@@ -40,6 +44,14 @@ export function QueueHeader({ episodes }) {
 
   return (
     <View style={{ marginHorizontal: gutter }}>
+      {!isConnected && hasStreams && (
+        <Notice
+          icon={WifiOff}
+          title="You're offline"
+          message="Downloaded episodes play. The others wait here."
+          style={styles.notice}
+        />
+      )}
       <NowPlayingCard />
       <View style={styles.row}>
         <View style={styles.text}>
@@ -72,6 +84,7 @@ export function QueueHeader({ episodes }) {
 }
 
 const styles = StyleSheet.create({
+  notice: { marginBottom: spacing.md },
   row: {
     flexDirection: 'row',
     alignItems: 'center',

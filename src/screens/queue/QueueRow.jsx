@@ -95,6 +95,7 @@ export const QueueRow = memo(function QueueRowContent({
         <MediaRow
           artworkSource={episode}
           title={episode.title}
+          titleLineCount={2}
           details={<Details episode={episode} description={description} />}
           label={joinDetails(
             episode.title,

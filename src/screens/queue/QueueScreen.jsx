@@ -1,21 +1,15 @@
 import Clock from 'lucide-react-native/icons/clock';
 import Headphones from 'lucide-react-native/icons/headphones';
 import ListMusic from 'lucide-react-native/icons/list-music';
-import { EmptyState, ErrorState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { ScrollContent } from '../../components/ScrollContent';
-import { SkeletonRows } from '../../components/Skeleton';
 import { TAB_CONTENT_TOP_PADDING, TabScreen } from '../../components/TabScreen';
 import { useQueueQuery } from '../../store/queueEndpoints';
 import { NowPlayingCard } from './NowPlayingCard';
 import { QueueList } from './QueueList';
 
-function Placeholder({ query }) {
-  if (query.error) {
-    return <ErrorState error={query.error} onRetry={query.refetch} />;
-  }
-  if (!query.data) {
-    return <SkeletonRows />;
-  }
+function EmptyQueue() {
   return (
     <EmptyState
       icon={ListMusic}
@@ -35,7 +29,9 @@ export function QueueScreen() {
       ) : (
         <ScrollContent topPadding={TAB_CONTENT_TOP_PADDING}>
           <NowPlayingCard />
-          <Placeholder query={query} />
+          <QueryPlaceholder query={query}>
+            <EmptyQueue />
+          </QueryPlaceholder>
         </ScrollContent>
       )}
     </TabScreen>
