@@ -15,9 +15,9 @@ const describeEpisode = ({ episode }) => ({
   durationSec: episode.durationSec,
 });
 
-inspectFile('feed:inspect', async bytes => {
+inspectFile('feed:inspect', async ({ bytes, url }) => {
   const slicer = createTimeSlicer();
-  const feed = await readFeed({ bytes }, slicer);
+  const feed = await readFeed({ bytes, url }, slicer);
   const entries = await readEntries(feed, new Map(), slicer);
   if (entries.length === 0) {
     throw createFeedError('empty');
