@@ -34,7 +34,7 @@ services:
 
   redis:
     image: redis:7-alpine
-    # Queued mail holds addresses and codes, so nothing is written to disk.
+    # Rate limit keys hold IP addresses, so nothing is written to disk.
     command: ['redis-server', '--save', '']
     restart: unless-stopped
 

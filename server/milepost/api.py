@@ -5,7 +5,7 @@ from typing import Any, NoReturn, TypeVar
 
 import flask_smorest
 import orjson
-from flask import Request, Response
+from flask import Request, Response, request
 from flask.json.provider import DefaultJSONProvider
 from marshmallow import EXCLUDE, Schema, ValidationError
 from webargs.flaskparser import FlaskParser
@@ -45,9 +45,16 @@ class JsonProvider(DefaultJSONProvider):
         return Response(orjson.dumps(body), content_type=self.mimetype, headers=headers)
 
 
+def read_json_body() -> Any:
+    # Werkzeug truncates a chunked body at the limit instead of refusing it.
+    if request.content_length is None and len(request.get_data()) == request.max_content_length:
+        raise ApiError(ErrorCode.BODY_TOO_LARGE)
+    return request.get_json()
+
+
 class ArgumentsParser(FlaskParser):
     def load_json(self, req: Request, schema: Schema) -> Any:
-        return req.get_json()
+        return read_json_body()
 
     def handle_error(self, error: ValidationError, *args: Any, **kwargs: Any) -> NoReturn:
         # webargs nests the messages under their location, such as "json" or "query".

@@ -13,7 +13,7 @@ from milepost.api import Api, JsonProvider
 from milepost.auth import routes as auth_routes
 from milepost.auth import sign_in_page
 from milepost.config import DEFAULT_CONFIG, load_config
-from milepost.connection_check import init_connection_check
+from milepost.database import init_database
 from milepost.errors import register_error_handlers
 from milepost.extensions import db, jwt, limiter, mail, migrate
 from milepost.podcast_directory import routes as directory_routes
@@ -41,9 +41,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> Flask:
 
 
 def _init_extensions(app: Flask) -> None:
-    db.init_app(app)
-    with app.app_context():
-        init_connection_check(db.engine)
+    init_database(app)
     migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
     jwt.init_app(app)
     limiter.init_app(app)

@@ -39,14 +39,6 @@ DEFAULT_CONFIG: dict[str, Any] = {
     "MAX_POSITIONS_PER_ACCOUNT": 1_000_000,
     "MAX_SUBSCRIPTIONS_PER_ACCOUNT": 20_000,
     "SOCKETIO_MESSAGE_QUEUE": None,
-    "SQLALCHEMY_ENGINE_OPTIONS": {
-        "connect_args": {"connect_timeout": 5},
-        # Keeps search terms and keys out of logged exceptions.
-        "hide_parameters": True,
-        "max_overflow": 0,
-        "pool_size": 10,
-        "pool_timeout": 5,
-    },
     "TRUSTED_PROXY_COUNT": 0,
 }
 

@@ -1,7 +1,6 @@
 """Keys and keyed hashes, all derived from DATA_SECRET_KEY."""
 
 import hmac
-from functools import lru_cache
 from uuid import UUID
 
 from cryptography.hazmat.primitives.hashes import SHA256
@@ -11,7 +10,8 @@ from flask import current_app
 
 def derive_key(purpose: bytes, *, length: int = 32) -> bytes:
     """Derive a key that is independent of the key for any other `purpose`."""
-    return _expand_secret(current_app.config["DATA_SECRET_KEY"], purpose, length)
+    secret = current_app.config["DATA_SECRET_KEY"]
+    return HKDF(SHA256(), length, salt=None, info=purpose).derive(secret.encode())
 
 
 def hash_email(email: str) -> bytes:
@@ -24,8 +24,3 @@ def hash_sign_in_code(email: str, code: str) -> bytes:
 
 def derive_user_key(user_id: UUID) -> bytes:
     return hmac.digest(derive_key(b"user key"), user_id.bytes, "sha256")
-
-
-@lru_cache(maxsize=4096)
-def _expand_secret(secret: str, purpose: bytes, length: int) -> bytes:
-    return HKDF(SHA256(), length, salt=None, info=purpose).derive(secret.encode())

@@ -12,7 +12,7 @@ from flask import Flask, request
 from pydantic import TypeAdapter, ValidationError
 from pydantic.json_schema import GenerateJsonSchema
 
-from milepost.api import Api, Blueprint
+from milepost.api import Api, Blueprint, read_json_body
 from milepost.errors import ApiError, ErrorCode, format_field_path
 
 ViewDecorator = Callable[[Callable[..., Any]], Callable[..., Any]]
@@ -32,7 +32,7 @@ class TypedBlueprint(Blueprint):
         """Validate and document the JSON body, and pass it as the view's next argument."""
         content = {"application/json": {"schema": self._build_schema(body_type)}}
         document = self.doc(requestBody={"required": True, "content": content})
-        return lambda view: document(_pass_argument(view, body_type, lambda: request.get_json()))
+        return lambda view: document(_pass_argument(view, body_type, read_json_body))
 
     def typed_query(self, query_type: Any) -> ViewDecorator:
         """Validate and document the query string, and pass it as the view's next argument."""

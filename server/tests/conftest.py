@@ -34,7 +34,8 @@ def migrated_app(database_url):
         flask_migrate.upgrade()
     yield app
     with app.app_context():
-        db.engine.dispose()
+        for engine in db.engines.values():
+            engine.dispose()
 
 
 @pytest.fixture

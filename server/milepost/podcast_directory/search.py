@@ -59,8 +59,10 @@ def _find_matches(
     }
     results: list[SearchResult] = []
     for tier_condition, text_query in queries_by_tier.items():
-        results += select_in_tier(connection, tier_condition, text_query, MAX_RESULTS)
-        if len(results) >= MAX_RESULTS:
+        results += select_in_tier(
+            connection, tier_condition, text_query, MAX_RESULTS - len(results)
+        )
+        if len(results) == MAX_RESULTS:
             break
     return results
 
@@ -68,11 +70,10 @@ def _find_matches(
 def _find_corrected_matches(
     connection: Connection, terms: list[QueryTerm], query_key: str
 ) -> list[SearchResult]:
-    """Search again with alternative spellings of the rarest terms, the likeliest typos."""
-    suspect_terms = [term for term in sort_rarest_first(terms) if is_correctable(term.spelling)]
+    """Search again with alternative spellings of the likeliest typos."""
+    suspect_terms = _choose_suspect_terms(terms)
     corrected_terms = [
-        _add_corrections(connection, term) if term in suspect_terms[:MAX_CORRECTED_TERMS] else term
-        for term in terms
+        _add_corrections(connection, term) if term in suspect_terms else term for term in terms
     ]
     corrected_keys = [
         query_key.replace(term.spelling, correction, 1)
@@ -83,6 +84,14 @@ def _find_corrected_matches(
         return []
     exact_results = select_by_title_keys(connection, corrected_keys, MAX_EXACT_RESULTS)
     return exact_results + _find_matches(connection, corrected_terms, corrected_keys)
+
+
+def _choose_suspect_terms(terms: list[QueryTerm]) -> list[QueryTerm]:
+    suspect_terms = [term for term in sort_rarest_first(terms) if is_correctable(term.spelling)]
+    if suspect_terms and suspect_terms[0].match_count == 0:
+        # An unknown word explains the miss, and alternatives to a common word are slow to look up.
+        suspect_terms = [term for term in suspect_terms if not term.is_common]
+    return suspect_terms[:MAX_CORRECTED_TERMS]
 
 
 def _add_corrections(connection: Connection, term: QueryTerm) -> QueryTerm:

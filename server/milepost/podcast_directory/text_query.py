@@ -18,6 +18,10 @@ class QueryTerm(NamedTuple):
     match_count: int
     corrections: tuple[str, ...] = ()
 
+    @property
+    def is_common(self) -> bool:
+        return self.match_count >= COMMON_TERM_MATCH_COUNT
+
 
 class TextQuery(NamedTuple):
     """Two tsquery literals: `indexed` selects candidates, and `complete` filters them."""
@@ -36,7 +40,7 @@ def build_long_tail_query(terms: list[QueryTerm], category_keys: list[str]) -> T
     """Match corrections, and the finished words of a query with no rare term, as whole words."""
     clauses = {term: _format_clause([term.spelling], list(term.corrections)) for term in terms}
     finished_terms = terms[:-1]
-    has_rare_term = any(term.match_count < COMMON_TERM_MATCH_COUNT for term in terms)
+    has_rare_term = not all(term.is_common for term in terms)
     if has_rare_term or len(finished_terms) < 2:
         return _join_clauses(clauses, _choose_indexed_terms(terms), category_keys)
     for term in finished_terms:

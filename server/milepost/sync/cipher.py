@@ -1,7 +1,10 @@
+from functools import lru_cache
+from uuid import UUID
+
 from cryptography.hazmat.primitives.ciphers.aead import AESSIV
 from cryptography.hazmat.primitives.padding import PKCS7
 
-from milepost.keys import derive_key
+from milepost.keys import derive_key, derive_user_key
 
 URL_BLOCK_BITS = 128 * 8
 
@@ -14,6 +17,7 @@ class RecordCipher:
     """
 
     def __init__(self, user_key: bytes) -> None:
+        self.user_key = user_key
         self._cipher = AESSIV(derive_key(b"records " + user_key, length=64))
 
     def encrypt_key(self, hex_key: str) -> bytes:
@@ -32,3 +36,8 @@ class RecordCipher:
         unpadder = PKCS7(URL_BLOCK_BITS).unpadder()
         padded_url = self._cipher.decrypt(encrypted_url, [feed_key.encode()])
         return (unpadder.update(padded_url) + unpadder.finalize()).decode()
+
+
+@lru_cache(maxsize=4096)
+def get_record_cipher(user_id: UUID) -> RecordCipher:
+    return RecordCipher(derive_user_key(user_id))

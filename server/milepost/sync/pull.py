@@ -6,10 +6,10 @@ from typing import Any
 from sqlalchemy import Row, text
 
 from milepost.auth.tokens import Claims
+from milepost.database import AUTOCOMMIT_BIND
 from milepost.errors import ApiError, ErrorCode
 from milepost.extensions import db
-from milepost.keys import derive_user_key
-from milepost.sync.cipher import RecordCipher
+from milepost.sync.cipher import RecordCipher, get_record_cipher
 from milepost.timestamps import format_timestamp
 
 PAGE_SIZE = 1000
@@ -35,16 +35,14 @@ SELECT_CHANGES = text(f"""
 
 def read_page(claims: Claims, since: datetime) -> dict[str, Any]:
     """Return the body of GET /sync, except for serverTime."""
-    user_key = derive_user_key(claims.user_id)
-    parameters = {"token_id": claims.token_id, "user_key": user_key, "since": since}
-    # Autocommit saves the round trips of BEGIN and ROLLBACK.
-    with db.engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    cipher = get_record_cipher(claims.user_id)
+    parameters = {"token_id": claims.token_id, "user_key": cipher.user_key, "since": since}
+    with db.engines[AUTOCOMMIT_BIND].connect() as connection:
         rows = connection.execute(SELECT_CHANGES, parameters).all()
     if not rows:
         raise ApiError(ErrorCode.INVALID_TOKEN)
 
     page = rows[:PAGE_SIZE] if rows[0].key else []
-    cipher = RecordCipher(user_key)
     return {
         "subscriptions": [_format_subscription(row, cipher) for row in page if row.feed_url],
         "positions": [_format_position(row, cipher) for row in page if not row.feed_url],

@@ -1,8 +1,13 @@
 """The Socket.IO endpoint and its handshake."""
 
+from collections.abc import Iterable
+from wsgiref.types import StartResponse, WSGIApplication, WSGIEnvironment
+
 from flask import Flask
 from flask_socketio import SocketIO, join_room, rooms
 from socketio.exceptions import ConnectionRefusedError as HandshakeRefusedError
+from werkzeug.exceptions import BadRequest
+from wsproto.utilities import RemoteProtocolError
 
 from milepost.auth.tokens import Claims, decode_claims, reject_revoked_token
 from milepost.errors import DATABASE_OUTAGE_ERRORS, ApiError, ErrorCode
@@ -24,6 +29,19 @@ def init_sockets(app: Flask) -> None:
         transports=["websocket"],
     )
     socketio.on_event("connect", _authenticate_socket)
+    app.wsgi_app = _refuse_malformed_upgrades(app.wsgi_app)  # type: ignore[assignment]
+
+
+def _refuse_malformed_upgrades(wsgi_app: WSGIApplication) -> WSGIApplication:
+    """Answer 400 where simple-websocket lets the protocol error through as a 500."""
+
+    def handle_request(environ: WSGIEnvironment, start_response: StartResponse) -> Iterable[bytes]:
+        try:
+            return wsgi_app(environ, start_response)
+        except RemoteProtocolError:
+            return BadRequest()(environ, start_response)
+
+    return handle_request
 
 
 def _authenticate_socket(auth: object = None) -> None:

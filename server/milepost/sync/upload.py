@@ -14,8 +14,7 @@ from sqlalchemy.orm import InstrumentedAttribute
 from milepost.auth.tokens import Claims
 from milepost.errors import ApiError, ErrorCode
 from milepost.extensions import db
-from milepost.keys import derive_user_key
-from milepost.sync.cipher import RecordCipher
+from milepost.sync.cipher import RecordCipher, get_record_cipher
 from milepost.sync.live_updates import notify_devices
 from milepost.sync.models import SyncAccount
 from milepost.timestamps import format_timestamp
@@ -115,8 +114,7 @@ POSITIONS = RecordKind(
 def merge_batch(kind: RecordKind, claims: Claims, batch: list[Record]) -> None:
     """Apply the whole batch or none of it, then tell the account's other devices."""
     _reject_future_timestamps(batch)
-    user_key = derive_user_key(claims.user_id)
-    cipher = RecordCipher(user_key)
+    cipher = get_record_cipher(claims.user_id)
     records = [kind.encrypt_record(cipher, record) for record in _keep_greatest(kind, batch)]
     parameters = {
         "record_count": len(records),
@@ -124,14 +122,14 @@ def merge_batch(kind: RecordKind, claims: Claims, batch: list[Record]) -> None:
         "records": orjson.dumps(records).decode(),
         "token_id": claims.token_id,
         "user_id": claims.user_id,
-        "user_key": user_key,
+        "user_key": cipher.user_key,
     }
     with db.engine.begin() as connection:
         result = connection.execute(kind.merge_statement, parameters).first()
         if result is None:
             raise ApiError(ErrorCode.INVALID_TOKEN)
         if result.inserted_count:
-            _add_to_row_count(connection, kind, user_key, result.inserted_count)
+            _add_to_row_count(connection, kind, cipher.user_key, result.inserted_count)
     if result.written_count:
         notify_devices(result.other_token_ids)
 

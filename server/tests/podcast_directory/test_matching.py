@@ -1,5 +1,7 @@
 import pytest
 
+from milepost.podcast_directory import text_query
+
 
 @pytest.mark.parametrize(
     ("title", "query"),
@@ -76,6 +78,15 @@ def test_typo_that_spells_another_indexed_word_finds_title(import_records, searc
     import_records("Plant Care", "Planet Money")
 
     assert search_titles("plant money") == ["Planet Money"]
+
+
+def test_common_word_beside_an_unknown_word_is_not_corrected(
+    import_records, search_titles, monkeypatch
+):
+    monkeypatch.setattr(text_query, "COMMON_TERM_MATCH_COUNT", 2)
+    import_records("Planet Money", "Planet Earth", "Planer Money")
+
+    assert search_titles("planet mxney") == ["Planet Money"]
 
 
 def test_word_with_two_typos_finds_nothing(import_records, search_titles):

@@ -42,6 +42,14 @@ def test_write_to_one_instance_reaches_socket_on_the_other(devices):
         assert events.get(timeout=TIMEOUT_SECONDS) == "sync_changed"
 
 
+def test_write_right_after_a_live_update_also_reaches_the_socket(devices):
+    with devices[1].open_socket() as events:
+        for episode in range(10):
+            devices[0].put_positions(build_position(episode))
+
+            assert events.get(timeout=TIMEOUT_SECONDS) == "sync_changed"
+
+
 def test_deletion_on_one_instance_closes_socket_on_the_other(devices):
     with devices[1].open_socket() as events:
         devices[0].request("DELETE", "/account")
