@@ -9,7 +9,7 @@ from typing import NamedTuple
 
 from sqlalchemy import Connection, text
 
-from milepost.podcast_directory.tables import podcasts, prefixes
+from milepost.podcast_directory.tables import LONG_TAIL_TIERS, POPULAR_TIERS, podcasts, prefixes
 from milepost.podcast_directory.text_query import TextQuery
 
 RESULT_COLUMNS = "feed_url, title, author, artwork_url"
@@ -49,22 +49,36 @@ def select_by_title_keys(
     return [SearchResult(*row) for row in rows]
 
 
-def select_in_tier(
-    connection: Connection, tier_condition: str, query: TextQuery, limit: int
+def select_matches(
+    connection: Connection, popular_query: TextQuery, long_tail_query: TextQuery, limit: int
 ) -> list[SearchResult]:
-    # ts_match_vq is the function behind @@. Unlike the operator, it never uses the index.
+    """UNION ALL reads the tiers in order, and starts no further tier once it has `limit` rows."""
+    tier_selects = [
+        *(_format_tier_select(condition, "popular") for condition in POPULAR_TIERS),
+        *(_format_tier_select(condition, "long_tail") for condition in LONG_TAIL_TIERS),
+    ]
     statement = text(f"""
-        SELECT {RESULT_COLUMNS} FROM (
-            SELECT * FROM {podcasts.name}
-            WHERE {tier_condition}
-                AND terms @@ CAST(:indexed AS tsquery)
-                AND ts_match_vq(terms, CAST(:complete AS tsquery))
-            LIMIT :limit
-        ) AS podcast
+        SELECT {RESULT_COLUMNS} FROM ({" UNION ALL ".join(tier_selects)} LIMIT :limit) AS podcast
         ORDER BY rank
     """)
-    rows = connection.execute(statement, {**query._asdict(), "limit": limit})
-    return [SearchResult(*row) for row in rows]
+    parameters = {
+        "popular_indexed": popular_query.indexed,
+        "popular_complete": popular_query.complete,
+        "long_tail_indexed": long_tail_query.indexed,
+        "long_tail_complete": long_tail_query.complete,
+        "limit": limit,
+    }
+    return [SearchResult(*row) for row in connection.execute(statement, parameters)]
+
+
+def _format_tier_select(tier_condition: str, parameter_prefix: str) -> str:
+    # ts_match_vq is the function behind @@. Unlike the operator, it never uses the index.
+    return f"""
+        SELECT rank, {RESULT_COLUMNS} FROM {podcasts.name}
+        WHERE {tier_condition}
+            AND terms @@ CAST(:{parameter_prefix}_indexed AS tsquery)
+            AND ts_match_vq(terms, CAST(:{parameter_prefix}_complete AS tsquery))
+    """
 
 
 def select_match_counts(connection: Connection, candidates: Collection[str]) -> dict[str, int]:

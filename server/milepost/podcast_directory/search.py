@@ -6,11 +6,10 @@ from milepost.podcast_directory.queries import (
     SearchResult,
     configure_planner,
     select_by_title_keys,
-    select_in_tier,
     select_match_counts,
+    select_matches,
 )
 from milepost.podcast_directory.spelling import generate_edits, is_correctable
-from milepost.podcast_directory.tables import LONG_TAIL_TIERS, POPULAR_TIERS
 from milepost.podcast_directory.text_query import (
     QueryTerm,
     build_long_tail_query,
@@ -53,18 +52,9 @@ def _find_matches(
     connection: Connection, terms: list[QueryTerm], query_keys: list[str]
 ) -> list[SearchResult]:
     """Return the most popular podcasts that match every term or have a key as their category."""
-    queries_by_tier = {
-        **dict.fromkeys(POPULAR_TIERS, build_popular_query(terms, query_keys)),
-        **dict.fromkeys(LONG_TAIL_TIERS, build_long_tail_query(terms, query_keys)),
-    }
-    results: list[SearchResult] = []
-    for tier_condition, text_query in queries_by_tier.items():
-        results += select_in_tier(
-            connection, tier_condition, text_query, MAX_RESULTS - len(results)
-        )
-        if len(results) == MAX_RESULTS:
-            break
-    return results
+    popular_query = build_popular_query(terms, query_keys)
+    long_tail_query = build_long_tail_query(terms, query_keys)
+    return select_matches(connection, popular_query, long_tail_query, MAX_RESULTS)
 
 
 def _find_corrected_matches(
