@@ -45,3 +45,25 @@ test('Acceptance check 2: a guest subscribes to a search result without any sync
   );
   expect(otherRequests).toEqual([]);
 });
+
+test('a stream that ends midway leaves its episode unplayed', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  publisher.publishEpisode('paper-boats', {
+    title: 'Cut short',
+    durationSec: 200,
+  });
+  publisher.setFaults('paper-boats', ['audioEndsMidway']);
+  await device.subscribe('paper-boats');
+  await device.evaluate(({ services }) => services.playback.setSpeed(3));
+
+  await device.playEpisode('Cut short');
+
+  await expect(page.getByRole('region', { name: 'Mini-player' })).toContainText(
+    'The audio stopped before the end.',
+    { timeout: 60000 },
+  );
+  expect(await device.querySql('select played from positions')).toEqual([[0]]);
+});

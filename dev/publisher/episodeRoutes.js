@@ -9,6 +9,7 @@ import { listChapters, renderTranscript, TRANSCRIPT_TYPES } from './timedText';
 const AUDIO_FILE_NAMES = ['audio.wav', decodeURIComponent(ODD_FILE_NAME)];
 const REDIRECT_COUNT = 5;
 const SLOW_CHUNK_DELAY_MS = 200;
+const MIDWAY_END_DELAY_MS = 5000;
 const FAULT_POLL_INTERVAL_MS = 50;
 
 /** Reads the faults before every chunk, so clearing one affects transfers in progress. */
@@ -32,8 +33,7 @@ async function* applyTransferFaults(chunks, { show, socket }, midpointBytes) {
 
 function sendAudio(request, response) {
   const { show, episode } = request;
-  const isCutShort = show.faults.includes('audioEndsMidway');
-  const size = getAudioSize(episode.durationSec / (isCutShort ? 2 : 1));
+  const size = getAudioSize(episode.durationSec);
   const ranges = request.range(size);
   if (ranges === -1) {
     response.set('Content-Range', `bytes */${size}`).sendStatus(416);
@@ -67,7 +67,23 @@ function redirectThenSendAudio(request, response) {
   }
 }
 
+/**
+ * The header states the whole duration, and the stream ends cleanly at half of
+ * it. It is paced, because a player that has a complete response measures that.
+ */
+async function* generateHalfOfAudio(durationSec) {
+  const range = { start: 0, end: getAudioSize(durationSec / 2) - 1 };
+  yield* generateAudio(durationSec, range);
+  await sleep(MIDWAY_END_DELAY_MS);
+}
+
 const respondWithAudioFault = respondWithFault({
+  audioEndsMidway: ({ episode }, response) =>
+    pipeline(
+      generateHalfOfAudio(episode.durationSec),
+      response.type('audio/wav'),
+      () => {},
+    ),
   audioLoginPage: (request, response) => response.send(LOGIN_PAGE),
   audioNotFound: (request, response) => response.sendStatus(404),
   audioUnreachable: request => request.socket.destroy(),

@@ -5,7 +5,11 @@ import {
 } from '../storage/listeningProgress';
 import { INITIAL_PLAYBACK_STATE } from './createPlaybackState';
 import { createPlaybackError, PLAYBACK_MESSAGES } from './playbackErrors';
-import { getStoredPosition, isInPlayedRange } from './playbackRules';
+import {
+  getStoredPosition,
+  isInPlayedRange,
+  isTruncatedDuration,
+} from './playbackRules';
 
 /** The loaded episode: opening and closing it, and following its position. */
 export function createEpisodeSession(context) {
@@ -67,8 +71,13 @@ export function createEpisodeSession(context) {
     if (!(positionSec > 0)) {
       return;
     }
-    if (durationSec > 0) {
-      loader.getTrack().measuredDurationSec = durationSec;
+    const track = loader.getTrack();
+    const isTruncated =
+      track.hasProgress &&
+      isTruncatedDuration(durationSec, state.get().durationSec);
+    track.hasProgress = true;
+    if (durationSec > 0 && !isTruncated) {
+      track.measuredDurationSec = durationSec;
       state.update({ positionSec, bufferedSec, durationSec });
     } else {
       state.update({ positionSec, bufferedSec });

@@ -76,9 +76,8 @@ export function createPlayerEventHandlers(context) {
     const progress = await player.getProgress();
     const positionSec = Math.max(progress.positionSec, state.get().positionSec);
     // A player can shorten the duration to the point where its stream was cut.
-    const durationSec =
-      Math.max(progress.durationSec, loader.getTrack().measuredDurationSec) ||
-      state.get().durationSec;
+    // The state holds the one measured while playing, or else the feed's.
+    const durationSec = Math.max(progress.durationSec, state.get().durationSec);
     if (!isEarlyEnd(positionSec, durationSec)) {
       await transport.complete();
     } else if (

@@ -42,6 +42,7 @@ export function createTrackLoader(context) {
           startSec: options.startSec,
           measuredDurationSec: 0,
           hasStarted: false,
+          hasProgress: false,
         };
         try {
           await loadSource(source, episode, options);

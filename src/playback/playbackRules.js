@@ -4,6 +4,7 @@ const RESUME_REWIND_SEC = 2;
 const PLAYED_RANGE_SEC = 30;
 const SHORT_EPISODE_SEC = 60;
 const LONG_JUMP_SEC = 60;
+const MIN_DURATION_CORRECTION_RATIO = 0.8;
 
 /** Whether a position is close enough to the end to mark the episode played. */
 export const isInPlayedRange = (positionSec, durationSec) =>
@@ -13,6 +14,13 @@ export const isInPlayedRange = (positionSec, durationSec) =>
 /** Whether an end event at `positionSec` means that the stream was cut short. */
 export const isEarlyEnd = (positionSec, durationSec) =>
   durationSec - positionSec > Math.min(PLAYED_RANGE_SEC, durationSec / 2);
+
+/**
+ * Players correct an estimated duration slightly while playing. One that falls
+ * much further is the point where a stream of unknown length was cut.
+ */
+export const isTruncatedDuration = (durationSec, previousSec) =>
+  durationSec < previousSec * MIN_DURATION_CORRECTION_RATIO;
 
 /** An intro and outro that would leave nothing to hear, as in a trailer, are not skipped. */
 const canSkipSections = ({ skipIntroSec, skipOutroSec }, durationSec) =>
