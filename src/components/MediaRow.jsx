@@ -4,6 +4,8 @@ import { Artwork } from './Artwork';
 import { RowPressable } from './RowPressable';
 import { Text } from './Text';
 
+export const LINE_GAP = 2;
+
 /**
  * Artwork, a title and a line of details as one button, followed by `trailing`
  * controls. `details` is a string or an element; `label` is read by screen readers.
@@ -67,5 +69,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     marginRight: spacing.xxs,
   },
-  text: { flex: 1, gap: 2 },
+  text: { flex: 1, gap: LINE_GAP },
 });

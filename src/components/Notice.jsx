@@ -57,6 +57,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 168, gap: 2 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 160, gap: 2 },
   action: { marginHorizontal: -spacing.xs, marginVertical: -spacing.xxs },
 });

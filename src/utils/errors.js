@@ -31,6 +31,6 @@ export function getUserMessage(error) {
     return DISK_FULL_MESSAGE;
   }
   return matchesMessage(IO_ERROR_PATTERN, error)
-    ? "Couldn't save to your phone's storage. Try again."
+    ? "Couldn't use your phone's storage. Try again."
     : 'Something went wrong. Try again.';
 }

@@ -77,6 +77,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: spacing.sm,
   },
   options: {
     minHeight: sizes.touchTarget,

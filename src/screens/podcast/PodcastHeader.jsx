@@ -14,7 +14,8 @@ import { formatCount, joinDetails } from '../../utils/format';
 import { useToggleSubscription } from './useToggleSubscription';
 import { useUpdatePreferences } from './useUpdatePreferences';
 
-const LONG_TITLE_LENGTH = 32;
+/** Matches a title that is long, or has a word too long for one line of a headline. */
+const LONG_TITLE_PATTERN = /.{33}|\S{13}/;
 /** The title shares its row with the artwork, where larger words would break. */
 const TITLE_MAX_FONT_SCALE = 1.4;
 const COLLAPSED_DESCRIPTION_LENGTH = 88;
@@ -84,9 +85,7 @@ export function PodcastHeader({ podcast }) {
           </Text>
           <Text
             role="heading"
-            variant={
-              title.length > LONG_TITLE_LENGTH ? 'cardTitle' : 'headline'
-            }
+            variant={LONG_TITLE_PATTERN.test(title) ? 'cardTitle' : 'headline'}
             numberOfLines={4}
             maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
           >
@@ -122,12 +121,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.xxs,
+    rowGap: spacing.xxs,
   },
   toggle: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 6,
   },
 });

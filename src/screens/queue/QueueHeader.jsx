@@ -48,7 +48,7 @@ export function QueueHeader({ episodes }) {
         <Notice
           icon={WifiOff}
           title="You're offline"
-          message="Downloaded episodes play. The others wait here."
+          message="Only downloaded episodes play."
           style={styles.notice}
         />
       )}

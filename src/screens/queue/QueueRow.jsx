@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { EpisodeStatusLine } from '../../components/episodes/EpisodeStatusLine';
-import { MediaRow } from '../../components/MediaRow';
+import { LINE_GAP, MediaRow } from '../../components/MediaRow';
 import { SwipeableRow } from '../../components/SwipeableRow';
 import { Text } from '../../components/Text';
 import { useAccessibilityActions } from '../../hooks/useAccessibilityActions';
@@ -24,7 +24,7 @@ const TEXT_HEIGHT =
   typography.rowTitle.lineHeight + typography.caption.lineHeight;
 
 export const getRowHeight = fontScale =>
-  Math.max(sizes.rowArtwork, Math.ceil(TEXT_HEIGHT * fontScale)) +
+  Math.max(sizes.rowArtwork, Math.ceil(TEXT_HEIGHT * fontScale) + LINE_GAP) +
   2 * spacing.xs;
 
 /** A long podcast title is truncated, so that the time stays visible. */
@@ -95,7 +95,6 @@ export const QueueRow = memo(function QueueRowContent({
         <MediaRow
           artworkSource={episode}
           title={episode.title}
-          titleLineCount={2}
           details={<Details episode={episode} description={description} />}
           label={joinDetails(
             episode.title,
@@ -105,7 +104,7 @@ export const QueueRow = memo(function QueueRowContent({
           trailing={<DragHandle onDragStart={onDragStart} />}
           style={[
             styles.row,
-            { height, marginHorizontal: gutter - CARD_OVERHANG },
+            { minHeight: height, marginHorizontal: gutter - CARD_OVERHANG },
             isDragging && styles.raised,
           ]}
           onPress={() => openEpisodeActions(episode.id)}
