@@ -129,6 +129,15 @@ describe('restoring on an empty install', () => {
     expect(await waitForQueueTitles(target, 3)).toEqual(['b', 'c', 'a']);
   });
 
+  test('twice while offline keeps the queue order', async () => {
+    const target = await restoreOnNewPhone({ networkState: OFFLINE });
+    await restoreText(target, await exportText());
+
+    target.platform.network.setState(WIFI);
+
+    expect(await waitForQueueTitles(target, 3)).toEqual(['b', 'c', 'a']);
+  });
+
   test('offline brings back the queue after a restart and reconnection', async () => {
     const offlineApp = await restoreOnNewPhone({ networkState: OFFLINE });
     const target = await offlineApp.restart();

@@ -32,18 +32,26 @@ export async function listQueueEntries(tx) {
 }
 
 export async function addPendingEntries(tx, { queue, exportedAt }, restoredAt) {
-  // Repeated entries of an earlier restore would give the new ones a wrong index.
-  const episodeKeys = new Set(queue.map(item => item.episodeKey));
-  const entries = (await readEntries(tx)).filter(
-    entry => !episodeKeys.has(entry.item.episodeKey),
+  const earlierByKey = new Map(
+    (await readEntries(tx)).map(entry => [entry.item.episodeKey, entry]),
   );
+  const entries = [];
   for (const item of queue) {
     const podcast =
       (await findPodcastByFeedKey(tx, item.feedKey)) ??
       (await findOrCreatePodcast(tx, { feedUrl: item.feedUrl }));
-    entries.push({ item, podcastId: podcast.id, exportedAt, restoredAt });
+    // A repeated entry replaces the earlier one, whose episode may be queued.
+    const episodeId = earlierByKey.get(item.episodeKey)?.episodeId;
+    earlierByKey.delete(item.episodeKey);
+    entries.push({
+      item,
+      podcastId: podcast.id,
+      episodeId,
+      exportedAt,
+      restoredAt,
+    });
   }
-  await saveEntries(tx, entries);
+  await saveEntries(tx, [...earlierByKey.values(), ...entries]);
 }
 
 /** Returns `{isSettled, episodeId?}`; an entry that settles without an id is dropped. */
