@@ -42,6 +42,13 @@ test('an invalid email and a short password show errors beside their fields', as
   ]);
 });
 
+test('Back asks before it discards a typed email', async ({ page }) => {
+  await openAccount(page);
+  await getField(page, 'Email').fill(email);
+  await getButton(page, 'Back').click();
+  await expect(page.getByText('Discard what you typed?')).toBeVisible();
+});
+
 test('the emailed code signs in, and the sign-in survives a restart', async ({
   device,
   page,

@@ -9,7 +9,7 @@ import { AccountContent } from './AccountContent';
 export function AccountScreen({ navigation, route }) {
   const { email, code } = route.params ?? {};
   return (
-    <DetailScreen>
+    <DetailScreen title="Account">
       <ScrollContent>
         <AccountContent
           link={email && code ? { email, code } : null}

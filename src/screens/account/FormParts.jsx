@@ -1,28 +1,17 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Icon } from '../../components/Icon';
+import { StyleSheet, View } from 'react-native';
+import { IconBadge } from '../../components/IconBadge';
 import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 import { MIN_PASSWORD_LENGTH } from '../../sync/accountFields';
-import { createStylesHook } from '../../theme/ThemeContext';
-import { radii, spacing } from '../../theme/tokens';
-
-export function IconBadge({ icon, size = 52 }) {
-  const styles = useStyles();
-  return (
-    <View style={[styles.badge, { width: size, height: size }]}>
-      <Icon icon={icon} size={Math.round(size * 0.46)} color="accent" />
-    </View>
-  );
-}
+import { spacing } from '../../theme/tokens';
 
 /** One step of an account flow: a heading above its fields and actions. */
 export function FormStep({ icon, title, message, children }) {
-  const styles = useStyles();
   return (
     <View style={styles.step}>
       {icon && <IconBadge icon={icon} />}
@@ -41,7 +30,6 @@ export function FormStep({ icon, title, message, children }) {
 
 /** The form's buttons, below any error that concerns no single field. */
 export function FormActions({ form, children }) {
-  const styles = useStyles();
   return (
     <View style={styles.actions}>
       {form.errorMessage && <Notice isError title={form.errorMessage} />}
@@ -71,14 +59,8 @@ export function PasswordField({ isNew = false, label = 'Password', ...props }) {
   );
 }
 
-const useStyles = createStylesHook(colors => ({
+const styles = StyleSheet.create({
   step: { gap: spacing.md },
   heading: { gap: 6 },
   actions: { gap: spacing.xs, marginTop: spacing.xxs },
-  badge: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.capsule,
-    backgroundColor: colors.accentSurface,
-  },
-}));
+});

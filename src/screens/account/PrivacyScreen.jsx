@@ -7,11 +7,11 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import { StyleSheet, View } from 'react-native';
 import { DetailScreen } from '../../components/DetailScreen';
+import { IconBadge } from '../../components/IconBadge';
 import { ScrollContent } from '../../components/ScrollContent';
 import { SettingGroup } from '../../components/SettingRows';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
-import { IconBadge } from './FormParts';
 
 const STATEMENTS_BY_SECTION = {
   'With or without an account': [
@@ -71,7 +71,7 @@ function Statement({ icon, title, text }) {
 
 export function PrivacyScreen() {
   return (
-    <DetailScreen>
+    <DetailScreen title="Privacy">
       <ScrollContent title="Privacy">
         <Text variant="paragraph" color="textSecondary">
           Milepost has no ads, analytics or trackers. This is everything that

@@ -9,11 +9,11 @@ import { useSelector } from 'react-redux';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Divider } from '../../components/Divider';
+import { IconBadge } from '../../components/IconBadge';
 import { Text } from '../../components/Text';
 import { useServices } from '../../hooks/useServices';
 import { spacing } from '../../theme/tokens';
 import { formatCount, formatDate } from '../../utils/format';
-import { IconBadge } from './FormParts';
 
 function describeStatus(syncState, isConnected) {
   const { isSyncing, errorMessage, pendingCount, rejectedCount } = syncState;

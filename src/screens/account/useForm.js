@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import * as z from 'zod/mini';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { getErrorFieldName } from '../../sync/accountFields';
 import { getUserMessage } from '../../utils/errors';
 
@@ -11,6 +12,13 @@ export function useForm(initialValues = {}) {
   const [values, setValues] = useState(initialValues);
   const [errors, setErrors] = useState({});
   const [runningAction, setRunningAction] = useState(null);
+  const [submittedValues, setSubmittedValues] = useState(initialValues);
+  // Leaving after a refused attempt is deliberate, so only unsubmitted text counts.
+  useDiscardConfirmation(
+    Object.entries(values).some(
+      ([name, text]) => text !== '' && text !== submittedValues[name],
+    ),
+  );
 
   function showFailure(error) {
     const fieldName = getErrorFieldName(error);
@@ -30,6 +38,7 @@ export function useForm(initialValues = {}) {
     if (error) {
       return;
     }
+    setSubmittedValues(values);
     setRunningAction(actionName);
     try {
       await action(data);
