@@ -12,9 +12,9 @@ import { planChanges } from './planChanges';
 import { readEntries } from './readEntries';
 
 const FIRST_SCREEN_ITEM_COUNT = 20;
-// Each batch is sized to take about 2 ms in Node.
+// Each batch takes a few milliseconds of JavaScript. SQLite has its own thread.
 const READ_BATCH_SIZE = 500;
-const INSERT_BATCH_SIZE = 15;
+const INSERT_BATCH_SIZE = 40;
 const UPDATE_BATCH_SIZE = 4;
 const DELETE_BATCH_SIZE = 20;
 
