@@ -1,40 +1,20 @@
-/**
- * What still identifies an episode after its guid changed, strongest first.
- * The date is the exact time, because hourly bulletins share a title and a day.
- */
-const MATCH_KEYS = [
-  ({ audioUrl }) => audioUrl,
-  ({ publishedAt, title }) => `${publishedAt}\n${title}`,
-];
-
-/** Maps each key to its value, or to null if several values have it. */
-async function indexUniquely(values, getKey, slicer) {
-  const valuesByKey = new Map();
-  await slicer.forEach(values, value => {
-    const key = getKey(value);
-    valuesByKey.set(key, valuesByKey.has(key) ? null : value);
-  });
-  return valuesByKey;
-}
+import { pairEpisodes } from '../storage/pairEpisodes';
 
 /** Moves each unique pair of an added entry and a dropped row to `updates`. */
 async function matchChangedGuids({ additions, dropped, updates }, slicer) {
-  for (const getKey of MATCH_KEYS) {
-    if (additions.size === 0 || dropped.size === 0) {
-      return;
-    }
-    const getEntryKey = entry => getKey(entry.episode);
-    const entriesByKey = await indexUniquely(additions, getEntryKey, slicer);
-    const storedByKey = await indexUniquely(dropped, getKey, slicer);
-    await slicer.forEach(entriesByKey, ([key, entry]) => {
-      const stored = storedByKey.get(key);
-      if (entry && stored) {
-        additions.delete(entry);
-        dropped.delete(stored);
-        updates.push({ entry, stored });
-      }
-    });
+  if (additions.size === 0 || dropped.size === 0) {
+    return;
   }
+  const added = [];
+  await slicer.forEach(additions, entry =>
+    added.push({ ...entry.episode, sourceId: entry.sourceId, entry }),
+  );
+  const pairs = await pairEpisodes(added, dropped, slicer);
+  await slicer.forEach(pairs, ([{ entry }, stored]) => {
+    additions.delete(entry);
+    dropped.delete(stored);
+    updates.push({ entry, stored });
+  });
 }
 
 /**

@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { createEpisodeKey } from '../utils/keys';
-import { copyPosition } from './positions';
+import { linkEpisodeKeys } from './podcastIdentity';
+import { copyPositions } from './positions';
 import {
   downloads,
   episodeKeyAliases,
@@ -9,7 +10,6 @@ import {
   positions,
   queueItems,
 } from './schema';
-import { linkEpisodeKeys } from './subscriptions';
 
 const INSERTED_FIELDS = Object.keys(getTableColumns(episodes)).filter(
   field => field !== 'id',
@@ -86,7 +86,7 @@ export async function updateEpisode(tx, podcast, stored, changes) {
     return;
   }
   const previousKey = createEpisodeKey(podcast.feedKey, stored.sourceId);
-  await copyPosition(tx, previousKey, episodeKey);
+  await copyPositions(tx, [[previousKey, episodeKey]]);
   // The player and other devices may still write under the previous key.
   await tx
     .insert(episodeKeyAliases)

@@ -5,6 +5,7 @@
 import { eq, inArray, sql } from 'drizzle-orm';
 import { createEpisodeKey } from '../utils/keys';
 import { selectInChunks, writeInChunks } from './batches';
+import { getLastEpisodeId } from './listeningProgress';
 import { pairEpisodes } from './pairEpisodes';
 import { getPodcast, updatePodcast } from './podcasts';
 import { copyPositions } from './positions';
@@ -34,15 +35,18 @@ const EPISODE_IDENTITY = {
   episodeKey: episodes.episodeKey,
 };
 
-const listEpisodeIdentities = (db, podcastId) =>
+const listEpisodes = (db, podcastId) =>
   db
     .select({
       ...EPISODE_IDENTITY,
       audioUrl: episodes.audioUrl,
       title: episodes.title,
       publishedAt: episodes.publishedAt,
+      isNew: episodes.isNew,
+      downloadState: downloads.state,
     })
     .from(episodes)
+    .leftJoin(downloads, eq(downloads.episodeId, episodes.id))
     .where(eq(episodes.podcastId, podcastId));
 
 /** Returns the keys of the podcast's subscription records, smallest first. */
@@ -112,7 +116,7 @@ export async function rekeyPodcast(tx, podcast) {
   await updatePodcast(tx, podcast.id, { feedKey });
 
   const aliases = [];
-  for (const stored of await listEpisodeIdentities(tx, podcast.id)) {
+  for (const stored of await listEpisodes(tx, podcast.id)) {
     const episodeKey = createEpisodeKey(feedKey, stored.sourceId);
     const episode = { ...stored, episodeKey };
     if (episodeKey !== stored.episodeKey) {
@@ -138,6 +142,20 @@ async function mergeEpisodes(tx, episode, duplicate) {
   await addAliases(tx, [{ aliasKey: duplicate.episodeKey, episode }]);
 }
 
+/**
+ * Of two copies of an episode, the higher rank keeps its row, because the
+ * player, a running download and saved files all refer to its id.
+ */
+function getRank({ id, downloadState, isNew }, loadedEpisodeId) {
+  const claims = [
+    isNew,
+    downloadState !== null,
+    downloadState === 'done',
+    id === loadedEpisodeId,
+  ];
+  return claims.lastIndexOf(true);
+}
+
 async function mergePreferences(tx, podcast, duplicateId) {
   const duplicate = await getPodcast(tx, duplicateId);
   const preferences = PREFERENCE_NAMES.map(name => [
@@ -150,11 +168,15 @@ async function mergePreferences(tx, podcast, duplicateId) {
 /** Deletes the podcast `duplicateId`, and gives its state to `podcast`. */
 export async function mergePodcasts(tx, podcast, duplicateId) {
   await mergePreferences(tx, podcast, duplicateId);
-  const pairs = pairEpisodes(
-    await listEpisodeIdentities(tx, podcast.id),
-    await listEpisodeIdentities(tx, duplicateId),
+  const pairs = await pairEpisodes(
+    await listEpisodes(tx, podcast.id),
+    await listEpisodes(tx, duplicateId),
   );
-  for (const [episode, duplicate] of pairs) {
+  const loadedId = await getLastEpisodeId(tx);
+  for (const pair of pairs) {
+    const [episode, duplicate] = pair.sort(
+      (left, right) => getRank(right, loadedId) - getRank(left, loadedId),
+    );
     await mergeEpisodes(tx, episode, duplicate);
   }
   for (const table of [episodes, subscriptions]) {

@@ -120,7 +120,3 @@ export async function copyPositions(tx, keyPairs) {
   await addToOutbox(tx, 'position', changedKeys);
   return changedKeys;
 }
-
-export function copyPosition(tx, fromKey, toKey) {
-  return copyPositions(tx, [[fromKey, toKey]]);
-}

@@ -6,8 +6,6 @@ import { getPodcast, updatePodcast } from './podcasts';
 import { compareSubscriptions, getNextTimestamp } from './recordOrder';
 import { podcasts, subscriptions } from './schema';
 
-export { linkEpisodeKeys } from './podcastIdentity';
-
 /** Returns the podcast's records, greatest first. */
 async function listRecords(db, podcastId) {
   const records = await db

@@ -1,5 +1,6 @@
 import { retryRejectedRecords } from '../storage/outbox';
 import { subscribeToEvents } from '../utils/subscribeToEvents';
+import { waitWithTimeout } from '../utils/waitWithTimeout';
 import { createLiveUpdates } from './createLiveUpdates';
 import { createSyncEngine } from './createSyncEngine';
 
@@ -109,12 +110,7 @@ export function createSyncService(context) {
       if (!engine || (liveUpdates.isConnected() && engine.isSettled())) {
         return;
       }
-      let timer;
-      const timeout = new Promise(resolve => {
-        timer = setTimeout(resolve, RESUME_TIMEOUT_MS);
-      });
-      await Promise.race([pull(), timeout]);
-      clearTimeout(timer);
+      await waitWithTimeout(pull(), RESUME_TIMEOUT_MS);
     },
   };
 }
