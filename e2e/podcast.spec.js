@@ -76,6 +76,17 @@ test.describe('a subscribed podcast', () => {
     await expectPlayingFrom(device, 564);
   });
 
+  test("keeps an episode's actions on screen when the screen shrinks", async ({
+    page,
+  }) => {
+    await getButton(page, `Actions for ${NEWEST_TITLE}`).click();
+    await getButton(page, 'Share').click({ trial: true });
+
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await expect(getButton(page, 'Share')).toBeInViewport();
+  });
+
   test.describe('with a typed feed URL', () => {
     test.beforeEach(async ({ page }) => {
       await runPodcastAction(page, 'Podcast settings');

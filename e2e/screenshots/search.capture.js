@@ -19,7 +19,7 @@ test('searching the directory', async ({ device, page, publisher }) => {
   await captureText(device, 'error', 'Search unavailable');
 
   await field.fill('history');
-  await captureText(device, 'results', 'Long Ago Today', {
+  await captureText(device, 'results', 'Harbour Street Audio', {
     variants: MAIN_SCREEN_VARIANTS,
   });
   await field.fill('zzqxw');

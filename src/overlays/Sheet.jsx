@@ -2,13 +2,15 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { useCallback } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../hooks/useBackHandler';
-import { useLayout } from '../hooks/useLayout';
+import { useLayout, useRootSize } from '../hooks/useLayout';
 import { createStylesHook } from '../theme/ThemeContext';
 import { motion, radii, spacing } from '../theme/tokens';
+
+const RESIZE_LAYOUT_DELAY_MS = 100;
 
 function Backdrop({ style, ...props }) {
   return (
@@ -29,11 +31,29 @@ function Handle() {
   return <View style={useStyles().handle} />;
 }
 
+/** The library can leave a sheet at its old position after the screen rotates. */
+function useSnapAfterResize(sheetRef) {
+  const { height } = useRootSize();
+  const previousHeight = useRef(height);
+  useEffect(() => {
+    if (height === previousHeight.current) {
+      return undefined;
+    }
+    previousHeight.current = height;
+    const timer = setTimeout(
+      () => sheetRef.current.snapToIndex(0),
+      RESIZE_LAYOUT_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [height, sheetRef]);
+}
+
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
 export function Sheet({ ref, onClosed, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { gutter } = useLayout();
+  useSnapAfterResize(ref);
   useBackHandler(useCallback(() => ref.current.close(), [ref]));
 
   return (
