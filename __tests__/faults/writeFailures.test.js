@@ -28,7 +28,7 @@ const FAULTS = [
     name: 'one failed write',
     errorMessage: 'disk I/O error',
     maxFailureCount: 1,
-    expectedMessage: /Couldn't save|couldn't be saved/,
+    expectedMessage: /phone's storage|Couldn't save|couldn't be saved/,
   },
 ];
 
