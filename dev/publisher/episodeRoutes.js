@@ -32,7 +32,7 @@ async function* applyTransferFaults(chunks, { show, socket }, midpointBytes) {
 }
 
 function sendAudio(request, response) {
-  const { show, episode } = request;
+  const { episode } = request;
   const size = getAudioSize(episode.durationSec);
   const ranges = request.range(size);
   if (ranges === -1) {

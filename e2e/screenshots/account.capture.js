@@ -65,3 +65,16 @@ test('signed in', async ({ device, page }) => {
   await submitCredentials(page, { email: createEmail() });
   await captureText(device, 'switch', 'Add this library?');
 });
+
+test('expired', async ({ device, page }) => {
+  await signUp(page, createEmail());
+  await page.route('**/sync?*', route =>
+    route.fulfill({
+      status: 401,
+      headers: { 'Access-Control-Allow-Origin': '*' },
+      json: { code: 'invalid_token', message: 'The token is invalid.' },
+    }),
+  );
+  await getButton(page, 'Sync now').click();
+  await captureText(device, 'expired', 'You were signed out');
+});

@@ -25,9 +25,16 @@ function PlayerBody({ episode, isTranscriptShown, onToggleTranscript }) {
   return (
     <View style={[styles.body, isWide && styles.wideBody]}>
       <View style={styles.media}>
-        <View style={StyleSheet.absoluteFill}>
+        {/* Notices may cover the artwork, but not the transcript's controls. */}
+        <View
+          style={
+            isTranscriptShown ? styles.transcript : StyleSheet.absoluteFill
+          }
+        >
           {isTranscriptShown ? (
-            <TranscriptView key={episode.id} episode={episode} />
+            <View style={StyleSheet.absoluteFill}>
+              <TranscriptView key={episode.id} episode={episode} />
+            </View>
           ) : (
             <PlayerArtwork episode={episode} />
           )}
@@ -122,5 +129,6 @@ const styles = StyleSheet.create({
   },
   wideBody: { maxWidth: 1040, flexDirection: 'row', gap: spacing.xxl },
   media: { flex: 1, minHeight: 132, justifyContent: 'flex-end' },
+  transcript: { flex: 1, minHeight: 132 },
   wideControls: { flex: 1, justifyContent: 'center' },
 });
