@@ -56,7 +56,8 @@ export const podcasts = sqliteTable(
     lastModified: text(),
     redirectedUrl: text(),
     nextPageUrl: text(),
-    hasCredentials: flag(),
+    /** The keystore entry of a private feed's user name and password. */
+    credentialsKey: text(),
 
     category: text(),
     websiteUrl: text(),

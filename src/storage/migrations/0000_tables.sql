@@ -90,7 +90,7 @@ CREATE TABLE `podcasts` (
 	`last_modified` text,
 	`redirected_url` text,
 	`next_page_url` text,
-	`has_credentials` integer DEFAULT false NOT NULL,
+	`credentials_key` text,
 	`category` text,
 	`website_url` text,
 	`description` text DEFAULT '' NOT NULL
