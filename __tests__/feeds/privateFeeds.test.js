@@ -1,5 +1,6 @@
 import { getPodcast } from '../../src/storage/podcasts';
 import { podcasts, subscriptions } from '../../src/storage/schema';
+import { moveSubscription } from '../../src/storage/subscriptions';
 import { createTestApp } from '../support/createTestApp';
 import { startFixtureServer } from '../support/startFixtureServer';
 import { addPodcast, buildFeed, buildItems, FEED_PATH } from './feedFixtures';
@@ -95,4 +96,16 @@ test('a feed that moves to another host leaves its credentials behind', async ()
   expect(
     otherServer.requests.map(request => request.headers.authorization),
   ).toEqual([undefined, undefined]);
+});
+
+test("a podcast that absorbs a private one keeps that one's credentials", async () => {
+  const { app, server, podcastId } = await addPodcast(createPrivateRoute());
+  await app.feeds.setCredentials(podcastId, CREDENTIALS);
+  const movedId = await app.feeds.addFeed(server.getUrl('/old.xml'));
+
+  await app.database.transaction(tx =>
+    moveSubscription(tx, movedId, server.getUrl(FEED_PATH)),
+  );
+
+  expect(await app.feeds.refreshPodcast(movedId)).toEqual({ errorCode: null });
 });

@@ -1,9 +1,7 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { updatePodcast } from '../storage/podcasts';
+import { getPodcast, updatePodcast } from '../storage/podcasts';
 import { isSecureUrl, parseHttpUrl } from '../utils/urls';
-
-const getKeystoreKey = podcastId => `feed-credentials-${podcastId}`;
 
 export const bindCredentials = ({ username, password }, feedUrl) => ({
   host: parseHttpUrl(feedUrl).host,
@@ -29,24 +27,27 @@ export function createAuthHeaders(boundCredentials, urlText) {
 export function createCredentialStore({ platform, database }) {
   const { keystore } = platform;
 
-  async function getCredentials({ podcastId, hasCredentials }) {
-    return hasCredentials
-      ? JSON.parse(await keystore.get(getKeystoreKey(podcastId)))
+  async function getCredentials({ credentialsKey }) {
+    return credentialsKey
+      ? JSON.parse(await keystore.get(credentialsKey))
       : null;
   }
 
   async function saveCredentials(podcastId, credentials, feedUrl) {
+    const podcast = await getPodcast(database, podcastId);
+    const credentialsKey =
+      podcast.credentialsKey ?? `feed-credentials-${podcastId}`;
     await keystore.set(
-      getKeystoreKey(podcastId),
+      credentialsKey,
       JSON.stringify(bindCredentials(credentials, feedUrl)),
     );
-    await updatePodcast(database, podcastId, { hasCredentials: true });
+    await updatePodcast(database, podcastId, { credentialsKey });
   }
 
   return {
     getCredentials,
     saveCredentials,
-    removeCredentials: podcastId => keystore.remove(getKeystoreKey(podcastId)),
+    removeCredentials: credentialsKey => keystore.remove(credentialsKey),
     getAuthHeaders: async (podcast, url) =>
       createAuthHeaders(await getCredentials(podcast), url),
   };

@@ -74,8 +74,10 @@ export function createFeedService(context) {
     const removed = await deleteStalePreviews(database, {
       attemptedBefore: platform.getTime() - PREVIEW_LIFETIME_MS,
     });
-    for (const { id } of removed.filter(podcast => podcast.hasCredentials)) {
-      await credentialStore.removeCredentials(id);
+    for (const { credentialsKey } of removed.filter(
+      podcast => podcast.credentialsKey,
+    )) {
+      await credentialStore.removeCredentials(credentialsKey);
     }
     if (removed.length > 0) {
       context.invalidateTags(['Podcasts', 'Episodes']);

@@ -36,10 +36,7 @@ export function createPodcastUpdater(context) {
     if (!podcast) {
       throw createFeedError('notFound');
     }
-    const credentials = await credentialStore.getCredentials({
-      podcastId,
-      hasCredentials: podcast.hasCredentials,
-    });
+    const credentials = await credentialStore.getCredentials(podcast);
     return { podcast, credentials };
   }
 

@@ -30,7 +30,7 @@ export function createOpmlService(context) {
       return found;
     });
     // An interrupted import can leave a subscription without its credentials.
-    if (credentials && !(podcast.subscribed && podcast.hasCredentials)) {
+    if (credentials && !(podcast.subscribed && podcast.credentialsKey)) {
       await feeds.saveCredentials(podcast.id, credentials, url);
     }
     return podcast.subscribed ? null : podcast;

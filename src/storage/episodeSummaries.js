@@ -49,7 +49,7 @@ export async function getEpisodeDetails(db, episodeId) {
     notes: episodes.notes,
     feedUrl: podcasts.feedUrl,
     podcastWebsiteUrl: podcasts.websiteUrl,
-    hasCredentials: podcasts.hasCredentials,
+    credentialsKey: podcasts.credentialsKey,
     podcastSpeed: podcasts.speed,
     skipIntroSec: podcasts.skipIntroSec,
     skipOutroSec: podcasts.skipOutroSec,

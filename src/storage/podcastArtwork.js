@@ -11,7 +11,7 @@ export function listPodcastArtwork(db) {
     .select({
       podcastId: podcasts.id,
       feedUrl: podcasts.feedUrl,
-      hasCredentials: podcasts.hasCredentials,
+      credentialsKey: podcasts.credentialsKey,
       artworkUrl: podcasts.artworkUrl,
       artworkPath: podcasts.artworkPath,
       isNeeded: sql`${podcasts.subscribed} or ${hasDownloads}`.mapWith(Boolean),

@@ -158,7 +158,7 @@ function getRank({ id, downloadState, isNew }, loadedEpisodeId) {
 
 async function mergePreferences(tx, podcast, duplicateId) {
   const duplicate = await getPodcast(tx, duplicateId);
-  const preferences = PREFERENCE_NAMES.map(name => [
+  const preferences = [...PREFERENCE_NAMES, 'credentialsKey'].map(name => [
     name,
     podcast[name] || duplicate[name],
   ]);

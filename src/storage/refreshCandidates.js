@@ -40,5 +40,5 @@ export function deleteStalePreviews(db, { attemptedBefore }) {
         sql`not exists (select 1 from ${episodes} where ${episodes.podcastId} = ${podcasts.id} and ${HAS_LISTENING_DATA})`,
       ),
     )
-    .returning({ id: podcasts.id, hasCredentials: podcasts.hasCredentials });
+    .returning({ id: podcasts.id, credentialsKey: podcasts.credentialsKey });
 }

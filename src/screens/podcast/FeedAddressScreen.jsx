@@ -78,7 +78,7 @@ function CredentialsForm({ podcast }) {
           Private feed
         </Text>
         <Text variant="caption" color="textSecondary">
-          {podcast.hasCredentials && 'Saved. '}
+          {podcast.credentialsKey !== null && 'Saved. '}
           The password stays on this device and goes only to this feed's host.
         </Text>
       </View>
