@@ -27,6 +27,7 @@ const PREFERENCE_NAMES = [
   'skipIntroSec',
   'skipOutroSec',
   'isOldestFirst',
+  'credentialsKey',
 ];
 
 const EPISODE_IDENTITY = {
@@ -158,7 +159,7 @@ function getRank({ id, downloadState, isNew }, loadedEpisodeId) {
 
 async function mergePreferences(tx, podcast, duplicateId) {
   const duplicate = await getPodcast(tx, duplicateId);
-  const preferences = [...PREFERENCE_NAMES, 'credentialsKey'].map(name => [
+  const preferences = PREFERENCE_NAMES.map(name => [
     name,
     podcast[name] || duplicate[name],
   ]);
