@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { memo, useCallback, useEffect, useRef, useState } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Button } from '../../components/Button';
 import { RowPressable } from '../../components/RowPressable';
@@ -114,14 +114,14 @@ export function TranscriptView({ episode }) {
       {cues.length > 0 ? (
         <CueList episodeId={episode.id} cues={cues} />
       ) : (
-        <View style={styles.status}>
+        <ScrollView contentContainerStyle={styles.status}>
           <TimedTextStatus
             query={query}
             emptyTitle="No transcript"
             emptyMessage="The publisher hasn't provided one for this episode."
             errorTitle="Couldn't load the transcript"
           />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -132,13 +132,13 @@ const useStyles = createStylesHook(colors => ({
     flex: 1,
     overflow: 'hidden',
     marginHorizontal: -spacing.xs,
-    marginTop: spacing.xxs,
+    marginVertical: spacing.xxs,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.bar,
   },
-  status: { flex: 1, paddingHorizontal: spacing.lg },
+  status: { flexGrow: 1, paddingHorizontal: spacing.lg },
   cues: { padding: spacing.xs },
   cue: {
     minHeight: sizes.touchTarget,
