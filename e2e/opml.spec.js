@@ -86,3 +86,21 @@ test('an offline import reports its counts, and loads on reconnection', async ({
 
   await expect(getRow(page, 'Night Shift')).toHaveAccessibleName(/6 unplayed/);
 });
+
+test('an OPML file opened from another app is imported', async ({
+  device,
+  page,
+  publisher,
+}) => {
+  const uri = 'content://files/podcasts.opml';
+  const { feedUrl } = publisher.getShow('deep-water');
+  const content = `<opml><body><outline xmlUrl="${feedUrl}"/></body></opml>`;
+  await device.evaluate(
+    ({ platform }, file) => platform.documents.addFile(file.uri, file),
+    { uri, name: 'podcasts.opml', content },
+  );
+
+  await device.openLink(uri);
+
+  await expect(page.getByText('Added 1, skipped 0.')).toBeVisible();
+});
