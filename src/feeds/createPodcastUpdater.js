@@ -1,3 +1,4 @@
+import { getPodcastTitle } from '../library/podcastTitle';
 import { getPodcast, updatePodcast } from '../storage/podcasts';
 import { moveSubscription } from '../storage/subscriptions';
 import { AppError, isDiskFullError } from '../utils/errors';
@@ -20,7 +21,7 @@ function getPodcastDetails(podcast, channel) {
   const { nextPageUrl, newFeedUrl, ...details } = channel;
   return {
     ...details,
-    title: channel.title || podcast.title || parseHttpUrl(podcast.feedUrl).host,
+    title: channel.title || getPodcastTitle(podcast),
     artworkUrl: channel.artworkUrl ?? podcast.artworkUrl,
   };
 }

@@ -10,7 +10,6 @@ export function listPodcastArtwork(db) {
   return db
     .select({
       podcastId: podcasts.id,
-      feedUrl: podcasts.feedUrl,
       credentialsKey: podcasts.credentialsKey,
       artworkUrl: podcasts.artworkUrl,
       artworkPath: podcasts.artworkPath,

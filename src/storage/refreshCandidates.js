@@ -29,7 +29,7 @@ export async function listPodcastIdsToRefresh(db, { refreshedBefore }) {
   return rows.map(row => row.id);
 }
 
-/** Deletes never-subscribed podcasts without listening data, and returns them. */
+/** Deletes never-subscribed podcasts without listening data, and returns their credentials keys. */
 export function deleteStalePreviews(db, { attemptedBefore }) {
   return db
     .delete(podcasts)
@@ -40,5 +40,5 @@ export function deleteStalePreviews(db, { attemptedBefore }) {
         sql`not exists (select 1 from ${episodes} where ${episodes.podcastId} = ${podcasts.id} and ${HAS_LISTENING_DATA})`,
       ),
     )
-    .returning({ id: podcasts.id, credentialsKey: podcasts.credentialsKey });
+    .returning({ credentialsKey: podcasts.credentialsKey });
 }
