@@ -1,11 +1,5 @@
 import { expect, test } from './support/fixtures';
-
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-async function searchFor(page, query) {
-  await openTab(page, 'Search');
-  await page.getByRole('searchbox').fill(query);
-}
+import { openTab, searchFor } from './support/screens';
 
 test('Acceptance check 1: a fresh install that is offline shows the empty Library', async ({
   createDevice,

@@ -1,11 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { getButton } from './support/account';
-import { getRow, openTab } from './support/screens';
-
-async function searchFor(page, text) {
-  await openTab(page, 'Search');
-  await page.getByRole('searchbox').fill(text);
-}
+import { getRow, openTab, searchFor } from './support/screens';
 
 test('a pasted feed URL opens its podcast and is not sent to the server', async ({
   device,

@@ -2,6 +2,11 @@ import { getButton } from './account';
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+export async function searchFor(page, text) {
+  await openTab(page, 'Search');
+  await page.getByRole('searchbox').fill(text);
+}
+
 /** The name of a row or a tile is its title, followed by its details. */
 export const getRow = (page, title) =>
   page.getByRole('button', { name: new RegExp(`^${title} · `) });
